@@ -1,0 +1,16 @@
+"""Enable the PostgreSQL extensions"""
+
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS postgis")
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+
+
+def downgrade() -> None:
+    op.execute("DROP EXTENSION btree_gist, pg_trgm, postgis")
