@@ -1,0 +1,11 @@
+"""The server's only source of the current time."""
+
+from datetime import UTC, date, datetime
+
+
+def get_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def get_today() -> date:
+    return get_now().date()

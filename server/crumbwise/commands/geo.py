@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+commands = AppGroup("geo", help="Load places, postal codes and map points.")

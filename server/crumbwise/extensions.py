@@ -1,0 +1,40 @@
+"""The Flask extension objects, shared by every application instance."""
+
+from flask import Flask
+from flask_compress import Compress
+from flask_jwt_extended import JWTManager
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_mail import Mail
+from flask_migrate import Migrate
+from flask_socketio import SocketIO
+from flask_sqlalchemy import SQLAlchemy
+
+from crumbwise.config import SERVER_DIRECTORY
+from crumbwise.models.base import Model
+
+db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
+jwt = JWTManager()
+mail = Mail()
+socketio = SocketIO()
+# The default limit applies per route and client address; mobile carriers share addresses widely.
+# While Redis is unreachable, each process enforces the same limits from its own memory.
+limiter = Limiter(
+    get_remote_address, default_limits=["1200/minute"], in_memory_fallback_enabled=True
+)
+
+
+def init_extensions(app: Flask) -> None:
+    db.init_app(app)
+    Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
+    Compress(app)
+    jwt.init_app(app)
+    mail.init_app(app)
+    limiter.init_app(app)
+    socketio.init_app(
+        app,
+        message_queue=app.config["REDIS_URL"],
+        transports=["websocket"],
+        max_http_buffer_size=1024,
+        **app.config["SOCKETIO"],
+    )

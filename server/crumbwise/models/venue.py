@@ -1,0 +1,73 @@
+import uuid
+from datetime import date, datetime
+from typing import Any
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from crumbwise.models.base import (
+    CreationTime,
+    Model,
+    UuidPrimaryKey,
+    create_enum_type,
+    create_location_column,
+)
+from crumbwise.models.enums import Category, Guidance, InfoLevel
+
+MAX_NAME_LENGTH = 120
+
+
+class Venue(Model):
+    __tablename__ = "venues"
+    __table_args__ = (
+        CheckConstraint(f"char_length(name) BETWEEN 1 AND {MAX_NAME_LENGTH}", name="name_length"),
+        CheckConstraint("lat BETWEEN -90 AND 90", name="lat_range"),
+        CheckConstraint("lng BETWEEN -180 AND 180", name="lng_range"),
+        UniqueConstraint("created_by_id", "client_key"),
+        Index("ix_venues_location", "location", postgresql_using="gist"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    osm_id: Mapped[str | None] = mapped_column(unique=True)
+    name: Mapped[str]
+    search_name: Mapped[str]
+    category: Mapped[Category] = mapped_column(create_enum_type(Category, "category"))
+    cuisines: Mapped[list[str]] = mapped_column(default=list)
+    meal_types: Mapped[list[str]] = mapped_column(default=list)
+    dietary_tags: Mapped[list[str]] = mapped_column(default=list)
+    lat: Mapped[float]
+    lng: Mapped[float]
+    location = create_location_column()
+    address: Mapped[str] = mapped_column(default="")
+    country_code: Mapped[str | None]
+    time_zone: Mapped[str]
+    opening_hours: Mapped[str | None]
+    phone: Mapped[str | None]
+    website: Mapped[str | None]
+
+    # True if an OpenStreetMap import, not a person, created the venue.
+    is_imported: Mapped[bool] = mapped_column(default=False)
+    # The columns that a person entered, which an import never overwrites.
+    edited_fields: Mapped[list[str]] = mapped_column(default=list)
+    created_by_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL")
+    )
+    client_key: Mapped[uuid.UUID | None]
+    created_at: Mapped[CreationTime]
+    # A merged venue is closed too, so `closed_at IS NULL` selects the searchable venues.
+    closed_at: Mapped[datetime | None]
+    merged_into_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("venues.id"), index=True)
+
+    guidance: Mapped[Guidance] = mapped_column(
+        create_enum_type(Guidance, "guidance"), default=Guidance.UNKNOWN
+    )
+    info_level: Mapped[InfoLevel] = mapped_column(
+        create_enum_type(InfoLevel, "info_level"), default=InfoLevel.NONE
+    )
+    report_count: Mapped[int] = mapped_column(default=0)
+    contributor_count: Mapped[int] = mapped_column(default=0)
+    dedicated_gf_claim_count: Mapped[int] = mapped_column(default=0)
+    last_report_at: Mapped[datetime | None]
+    cautions: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    aggregates_expire_on: Mapped[date | None] = mapped_column(index=True)

@@ -1,0 +1,3 @@
+from crumbwise.routes.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("corrections", __name__, description="Venue corrections")

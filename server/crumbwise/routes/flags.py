@@ -1,0 +1,3 @@
+from crumbwise.routes.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("flags", __name__, description="Flags on reports")

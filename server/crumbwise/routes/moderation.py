@@ -1,0 +1,3 @@
+from crumbwise.routes.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("moderation", __name__, description="The moderation queue")

@@ -1,0 +1,3 @@
+from crumbwise.routes.blueprint import ApiBlueprint
+
+blueprint = ApiBlueprint("reports", __name__, description="Diners' reports")

@@ -1,0 +1,39 @@
+"""Creates and updates accounts."""
+
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from crumbwise.clock import get_now
+from crumbwise.extensions import db
+from crumbwise.models.user import Role, User
+
+
+def get_or_create_user(email: str) -> User:
+    db.session.execute(insert(User).values(email=email).on_conflict_do_nothing())
+    return db.session.scalars(select(User).where(User.email == email)).one()
+
+
+def record_disclaimer_acceptance(user: User, accepted_at: datetime | None) -> None:
+    """Keep the first acceptance. A device clock that runs ahead cannot date it in the future."""
+    if accepted_at and not user.disclaimer_accepted_at:
+        user.disclaimer_accepted_at = min(accepted_at, get_now())
+
+
+def update_user(user: User, changes: dict[str, Any]) -> User:
+    if "display_name" in changes:
+        user.display_name = changes["display_name"]
+    record_disclaimer_acceptance(user, changes.get("disclaimer_accepted_at"))
+    db.session.commit()
+    return user
+
+
+def set_role(email: str, role: Role) -> None:
+    """Set the role of the account with address `email`. Raise LookupError if there is none."""
+    user = db.session.scalar(select(User).where(User.email == email))
+    if user is None:
+        raise LookupError(f"No account has the address {email}. Its owner must sign in first.")
+    user.role = role
+    db.session.commit()
