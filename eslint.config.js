@@ -39,6 +39,10 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/map/page/**'],
+    languageOptions: { globals: { ...globals.browser, maplibregl: 'readonly' } },
+  },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   { files: ['scripts/**', '**/*.config.js'], languageOptions: { globals: globals.node } },
 ]);

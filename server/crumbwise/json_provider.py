@@ -8,5 +8,5 @@ from flask.json.provider import DefaultJSONProvider
 
 
 class OrjsonProvider(DefaultJSONProvider):
-    def response(self, body: Any) -> Response:  # type: ignore[override]
+    def response(self, body: Any) -> Response:
         return Response(orjson.dumps(body), mimetype=self.mimetype)

@@ -42,7 +42,7 @@ def add_response_headers(response: Response) -> Response:
 
 
 def log_request(response: Response) -> Response:
-    # The route pattern replaces the URL: a query string or a tile path reveals the diner's position.
+    # The route pattern replaces the URL, whose query or tile path reveals the diner's position.
     fields = {
         "method": request.method,
         "route": request.url_rule.rule if request.url_rule else None,

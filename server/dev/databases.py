@@ -1,10 +1,21 @@
 """Creates the throwaway databases of development, tests and benchmarks."""
 
+import os
+
 import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
 from crumbwise.config import ConfigError, parse_database_url
+
+DEFAULT_TEST_DATABASE_URL = "postgresql://localhost/crumbwise_test"
+
+
+def get_test_database_url(suffix: str) -> str:
+    """Return TEST_DATABASE_URL with `suffix` added to the name, so that runs do not collide."""
+    base_url = os.environ.get("TEST_DATABASE_URL", DEFAULT_TEST_DATABASE_URL)
+    name = require_database_name(base_url, "test")
+    return make_url(base_url).set(database=f"{name}_{suffix}").render_as_string(hide_password=False)
 
 
 def require_database_name(database_url: str, required_word: str) -> str:
