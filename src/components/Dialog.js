@@ -1,0 +1,69 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles, useTheme } from '../theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { Overlay } from './Overlay';
+
+/**
+ * @param {object} props
+ * @param {boolean} props.visible
+ * @param {() => void} props.onClose Called by the scrim and the Android back button.
+ * @param {string} props.title
+ * @param {string} [props.message]
+ * @param {string} [props.icon]
+ * @param {string} [props.tone] A key of `theme.tones`.
+ * @param {object[]} [props.actions] Button props, from top to bottom.
+ */
+export function Dialog({ visible, onClose, title, message, icon, tone, actions = [], children }) {
+  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  const margins = { marginTop: insets.top + spacing.md, marginBottom: insets.bottom + spacing.md };
+  return (
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={styles.overlay}
+      panelStyle={[styles.panel, margins]}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          {icon && <IconTile round icon={icon} tone={tone} size={56} style={styles.icon} />}
+          <AppText role="heading" variant="section" align="center">
+            {title}
+          </AppText>
+          {message ? (
+            <AppText color="textMuted" align="center">
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+        {children}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <Button key={action.label} style={styles.action} {...action} />
+            ))}
+          </View>
+        )}
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const createStyles = ({ radius, sizes, spacing }) =>
+  StyleSheet.create({
+    overlay: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.gutter },
+    panel: { width: '100%', maxWidth: sizes.dialog, borderRadius: radius.dialog },
+    content: { gap: spacing.md, padding: spacing.lg },
+    heading: { gap: spacing.sm },
+    icon: { alignSelf: 'center', marginBottom: spacing.xs },
+    actions: { gap: spacing.sm },
+    action: { minHeight: sizes.touchTarget + spacing.xs, borderRadius: radius.capsule },
+  });

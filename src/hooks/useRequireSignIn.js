@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { useSessionStore } from '../stores/session';
+import { usePendingActionStore } from '../stores/pendingAction';
+
+/**
+ * Returns a function that runs `action` now for a signed-in user. For a guest it opens sign-in, and
+ * runs `action` after a successful sign-in has returned to the current screen.
+ * @returns {(action: () => void) => void}
+ */
+export function useRequireSignIn() {
+  const navigation = useNavigation();
+  return useCallback(
+    (action) => {
+      if (useSessionStore.getState().user) {
+        action();
+        return;
+      }
+      usePendingActionStore.setState({ action });
+      navigation.navigate('SignIn');
+    },
+    [navigation],
+  );
+}

@@ -1,0 +1,2 @@
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { useStyles } from './useStyles';

@@ -1,0 +1,81 @@
+import { getLocales } from 'expo-localization';
+
+import { i18n } from '../i18n';
+
+import { countDaysSince, parseDate } from './dates';
+
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+const DAYS_PER_MONTH = 30.44;
+
+const formatters = new Map();
+
+/** Returns the device's regional variant of the app language, such as en-GB, if it has one. */
+function getLocaleTag() {
+  const locale = getLocales().find(({ languageCode }) => languageCode === i18n.language);
+  return locale?.languageTag ?? i18n.language;
+}
+
+// Constructing an Intl formatter on Hermes is too slow to repeat for each list row.
+function getFormatter(Formatter, options) {
+  const key = JSON.stringify([i18n.language, options]);
+  if (!formatters.has(key)) formatters.set(key, new Formatter(getLocaleTag(), options));
+  return formatters.get(key);
+}
+
+/** @param {Intl.NumberFormatOptions} [options] */
+export function formatNumber(value, options = { style: 'decimal' }) {
+  return getFormatter(Intl.NumberFormat, options).format(value);
+}
+
+/**
+ * @param {import('./dates').DateInput} value
+ * @param {Intl.DateTimeFormatOptions} [options]
+ */
+export function formatDate(value, options = { day: 'numeric', month: 'short', year: 'numeric' }) {
+  return getFormatter(Intl.DateTimeFormat, options).format(parseDate(value));
+}
+
+/** Formats a wall-clock time given as HH:MM, with no time zone conversion. */
+export function formatClockTime(clockTime) {
+  const [hours, minutes] = clockTime.split(':').map(Number);
+  const options = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' };
+  return formatDate(Date.UTC(2000, 0, 1, hours, minutes), options);
+}
+
+/** Returns "today", "yesterday", "4 days ago", "3 months ago" or "2 years ago". */
+export function formatRelativeDay(value) {
+  const dayCount = countDaysSince(value);
+  const monthCount = Math.floor(dayCount / DAYS_PER_MONTH);
+  if (dayCount <= 0) return i18n.t('common.relativeDay.today');
+  if (dayCount === 1) return i18n.t('common.relativeDay.yesterday');
+  if (monthCount < 1) return i18n.t('common.relativeDay.daysAgo', { count: dayCount });
+  if (monthCount < 24) return i18n.t('common.relativeDay.monthsAgo', { count: monthCount });
+  return i18n.t('common.relativeDay.yearsAgo', { count: Math.floor(monthCount / 12) });
+}
+
+/** Returns "today, 09:12", "yesterday, 09:12" or "4 Jan 2027, 09:12". */
+export function formatTimestamp(value) {
+  return i18n.t('common.timestamp', {
+    day: countDaysSince(value) <= 1 ? formatRelativeDay(value) : formatDate(value),
+    time: formatDate(value, { hour: 'numeric', minute: '2-digit' }),
+  });
+}
+
+const roundToTen = (value) => Math.round(value / 10) * 10;
+
+const formatLongDistance = (value) =>
+  formatNumber(value, { maximumFractionDigits: value < 10 ? 1 : 0 });
+
+/** Formats `meters` in feet and miles on a device with US units, and otherwise in metric units. */
+export function formatDistance(meters) {
+  if (getLocales()[0].measurementSystem === 'us') {
+    const feet = roundToTen(meters / METERS_PER_FOOT);
+    return feet < 1000
+      ? i18n.t('common.distance.feet', { value: formatNumber(feet) })
+      : i18n.t('common.distance.miles', { value: formatLongDistance(meters / METERS_PER_MILE) });
+  }
+  return roundToTen(meters) < 1000
+    ? i18n.t('common.distance.meters', { value: formatNumber(roundToTen(meters)) })
+    : i18n.t('common.distance.kilometers', { value: formatLongDistance(meters / 1000) });
+}
