@@ -1,0 +1,2 @@
+/** The `userId` of a report whose author deleted their account. */
+export const DELETED_USER_ID = 'deleted';
