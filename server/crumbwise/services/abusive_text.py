@@ -3,7 +3,7 @@
 from functools import cache
 from pathlib import Path
 
-from glin_profanity import Filter
+from glin_profanity import Filter, normalize_unicode
 
 from crumbwise.errors import ApiError
 
@@ -27,10 +27,15 @@ def reject_abusive_text(**text_by_field: str | None) -> None:
     fields = {
         field_name: [f"Please remove or reword “{words[0]}”."]
         for field_name, text in text_by_field.items()
-        if text and (words := _get_filter().check_profanity(text)["profane_words"])
+        if text and (words := _find_abusive_words(text))
     }
     if fields:
         raise AbusiveTextError(fields=fields)
+
+
+def _find_abusive_words(text: str) -> list[str]:
+    # The filter reads an accented letter as a word boundary, and would find "culo" in "artículo".
+    return _get_filter().check_profanity(normalize_unicode(text))["profane_words"]
 
 
 @cache
@@ -43,7 +48,7 @@ def _get_filter() -> Filter:
             "languages": ["arabic", "english", "french", "german", "italian", "spanish"],
             "custom_words": ADDITIONAL_WORDS,
             # `ignore_words` removes dictionary entries; `whitelist` protects longer phrases.
-            "ignore_words": allowed_entries,
+            "ignore_words": [*allowed_entries, *map(normalize_unicode, allowed_entries)],
             "whitelist": [entry for entry in allowed_entries if " " in entry],
         }
     )

@@ -1,0 +1,1 @@
+"""Verifies store receipts and records the Supporter period that they grant."""
