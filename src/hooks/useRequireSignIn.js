@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { useSessionStore } from '../stores/session';
 import { usePendingActionStore } from '../stores/pendingAction';
+import { useSessionStore } from '../stores/session';
 
 /**
  * Returns a function that runs `action` now for a signed-in user. For a guest it opens sign-in, and

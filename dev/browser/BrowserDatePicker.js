@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../src/components/Button';
+import { Sheet } from '../../src/components/Sheet';
+import { useTheme } from '../../src/theme';
+
+/** @param {import('../../src/services/DatePicker').DatePickerProps} props */
+export function BrowserDatePicker({ value, maximumDate, onChange, onClose }) {
+  const { t } = useTranslation();
+  const { colors, radius, spacing, typography } = useTheme();
+  const [selectedDate, setSelectedDate] = useState(value);
+
+  const confirmDate = () => {
+    onChange(selectedDate);
+    onClose();
+  };
+
+  return (
+    <Sheet
+      visible
+      title={t('common.pickDate')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} disabled={!selectedDate} onPress={confirmDate} />}
+    >
+      <input
+        type="date"
+        aria-label={t('common.pickDate')}
+        value={selectedDate}
+        max={maximumDate}
+        onChange={(event) => setSelectedDate(event.target.value)}
+        style={{
+          padding: spacing.md,
+          border: `1px solid ${colors.inputBorder}`,
+          borderRadius: radius.tile,
+          backgroundColor: colors.surface,
+          color: colors.text,
+          fontFamily: typography.body.fontFamily,
+          fontSize: typography.cardTitle.fontSize,
+        }}
+      />
+    </Sheet>
+  );
+}

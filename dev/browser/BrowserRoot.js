@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { App } from '../../src/App';
+import { isRtlLanguage } from '../../src/i18n/languages';
+import { buildApiUrl } from '../apiUrl';
+import { createFakeBilling } from '../fakeBilling';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { IframeWebView } from './IframeWebView';
+import { browserTokenStorage } from './browserTokenStorage';
+
+const services = {
+  apiUrl: buildApiUrl(window.location.hostname),
+  billing: createFakeBilling(),
+  tokenStorage: browserTokenStorage,
+  WebView: IframeWebView,
+  DatePicker: BrowserDatePicker,
+  // Modals render outside the root view and take their direction from the document.
+  setLayoutDirection: async (isRtl) => {
+    document.documentElement.dir = isRtl ? 'rtl' : 'ltr';
+  },
+};
+
+export function BrowserRoot() {
+  const { language } = useTranslation().i18n;
+  return (
+    <View lang={language} dir={isRtlLanguage(language) ? 'rtl' : 'ltr'} style={styles.root}>
+      <App services={services} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

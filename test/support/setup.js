@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import '@shopify/flash-list/jestSetup';
+
+import { i18n } from '../../src/i18n';
+
+import { setDeviceLocale } from './device';
+import { resetStores } from './zustand';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('zustand', () => require('./zustand').zustandMock);
+
+// The test runtime has no app manifest and no native UUID generator.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { executionEnvironment: 'bare', expoConfig: require('../../app.json').expo },
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn();
+  return { getLocales, useLocales: () => getLocales() };
+});
+
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  setDeviceLocale('en-GB');
+  resetStores();
+  await AsyncStorage.clear();
+  await i18n.changeLanguage('en');
+});
