@@ -11,6 +11,45 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "place_names",
+        sa.Column("size_class", sa.Integer(), nullable=False),
+        sa.Column("search_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "size_class", "search_key", "place_id", name=op.f("pk_place_names")
+        ),
+    )
+    op.create_table(
+        "places",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("region_code", sa.Text(), nullable=True),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+    )
+    op.create_index(
+        op.f("ix_places_lat_lng_search_key"), "places", ["lat", "lng", "search_key"], unique=False
+    )
+    op.create_table(
+        "postal_codes",
+        sa.Column("search_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("is_bundled", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("lat BETWEEN -90 AND 90", name=op.f("ck_postal_codes_lat_range")),
+        sa.CheckConstraint("lng BETWEEN -180 AND 180", name=op.f("ck_postal_codes_lng_range")),
+        sa.PrimaryKeyConstraint("search_key", "country_code", name=op.f("pk_postal_codes")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email_hmac", sa.Text(), nullable=False),
         sa.Column("code_hmac", sa.Text(), nullable=False),
@@ -185,6 +224,7 @@ def upgrade() -> None:
         sa.Column("country_code", sa.Text(), nullable=True),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("opening_hours", sa.Text(), nullable=True),
+        sa.Column("weekly_hours", postgresql.ARRAY(sa.SmallInteger()), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("website", sa.Text(), nullable=True),
         sa.Column("is_imported", sa.Boolean(), nullable=False),
@@ -228,12 +268,31 @@ def upgrade() -> None:
         sa.Column("dedicated_gf_claim_count", sa.Integer(), nullable=False),
         sa.Column("last_report_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cautions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reported_meal_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("has_reported_gf_options", sa.Boolean(), nullable=False),
+        sa.Column("has_reported_dedicated_fryer", sa.Boolean(), nullable=False),
+        sa.Column("has_reported_separate_prep", sa.Boolean(), nullable=False),
+        sa.Column("under_review_count", sa.Integer(), nullable=False),
+        sa.Column("statistics", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.Column("aggregates_expire_on", sa.Date(), nullable=True),
+        sa.Column(
+            "filter_tags",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "array_to_tsvector(cuisines || array_remove(ARRAY[CASE WHEN guidance::text = 'dedicated'::text THEN 'guidance:dedicated'::text ELSE NULL::text END, CASE WHEN guidance::text = 'well_prepared'::text THEN 'guidance:well_prepared'::text ELSE NULL::text END, CASE WHEN guidance::text = 'some_safeguards'::text THEN 'guidance:some_safeguards'::text ELSE NULL::text END, CASE WHEN guidance::text = 'higher_risk'::text THEN 'guidance:higher_risk'::text ELSE NULL::text END, CASE WHEN guidance::text = 'unknown'::text THEN 'guidance:unknown'::text ELSE NULL::text END, CASE WHEN guidance::text = 'dedicated'::text OR (('gluten_free'::text = ANY (dietary_tags) OR has_reported_gf_options) AND NOT cautions @> '[{\"kind\": \"no_gf_options\"}]'::jsonb) THEN 'diet:gluten_free'::text ELSE NULL::text END, CASE WHEN 'dairy_free'::text = ANY (dietary_tags) THEN 'diet:dairy_free'::text ELSE NULL::text END, CASE WHEN 'vegan'::text = ANY (dietary_tags) THEN 'diet:vegan'::text ELSE NULL::text END, CASE WHEN 'nut_aware'::text = ANY (dietary_tags) THEN 'diet:nut_aware'::text ELSE NULL::text END, CASE WHEN 'breakfast'::text = ANY (meal_types || reported_meal_types) THEN 'meal:breakfast'::text ELSE NULL::text END, CASE WHEN 'lunch'::text = ANY (meal_types || reported_meal_types) THEN 'meal:lunch'::text ELSE NULL::text END, CASE WHEN 'dinner'::text = ANY (meal_types || reported_meal_types) THEN 'meal:dinner'::text ELSE NULL::text END, CASE WHEN 'snacks'::text = ANY (meal_types || reported_meal_types) THEN 'meal:snacks'::text ELSE NULL::text END, CASE WHEN 'bakery'::text = ANY (meal_types || reported_meal_types) THEN 'meal:bakery'::text ELSE NULL::text END, CASE WHEN report_count > 0 THEN 'has:reports'::text ELSE NULL::text END, CASE WHEN opening_hours IS NOT NULL THEN 'has:opening_hours'::text ELSE NULL::text END, CASE WHEN guidance::text = 'dedicated'::text OR has_reported_dedicated_fryer THEN 'has:dedicated_fryer'::text ELSE NULL::text END, CASE WHEN guidance::text = 'dedicated'::text OR has_reported_separate_prep THEN 'has:separate_prep'::text ELSE NULL::text END, CASE WHEN cautions @> '[{\"kind\": \"no_gf_options\"}]'::jsonb THEN 'has:no_gf_options_caution'::text ELSE NULL::text END], NULL::text))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint(
             "char_length(name) BETWEEN 1 AND 120", name=op.f("ck_venues_name_length")
         ),
         sa.CheckConstraint("lat BETWEEN -90 AND 90", name=op.f("ck_venues_lat_range")),
         sa.CheckConstraint("lng BETWEEN -180 AND 180", name=op.f("ck_venues_lng_range")),
+        sa.CheckConstraint(
+            "merged_into_id IS NULL OR closed_at IS NOT NULL",
+            name=op.f("ck_venues_merged_is_closed"),
+        ),
         sa.ForeignKeyConstraint(
             ["created_by_id"],
             ["users.id"],
@@ -252,15 +311,219 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_venues_aggregates_expire_on"), "venues", ["aggregates_expire_on"], unique=False
     )
-    op.create_index(
-        "ix_venues_location", "venues", ["location"], unique=False, postgresql_using="gist"
-    )
     op.create_index(op.f("ix_venues_merged_into_id"), "venues", ["merged_into_id"], unique=False)
+    op.create_index(
+        "ix_venues_pins",
+        "venues",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_include=["id", "name", "guidance", "cautions", "filter_tags"],
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        "ix_venues_search",
+        "venues",
+        ["location", "filter_tags", "search_name"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"search_name": "gist_trgm_ops"},
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("contributor_key", sa.Uuid(), nullable=True),
+        sa.Column("client_key", sa.Uuid(), nullable=True),
+        sa.Column("visit_date", sa.Date(), nullable=False),
+        sa.Column(
+            "meal_type",
+            sa.Enum(
+                "breakfast",
+                "lunch",
+                "dinner",
+                "snacks",
+                "bakery",
+                name="meal_type",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("items", sa.Text(), nullable=True),
+        sa.Column(
+            "dedicated_fryer",
+            sa.Enum(
+                "yes",
+                "no",
+                "unsure",
+                name="dedicated_fryer",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "separate_prep",
+            sa.Enum(
+                "yes",
+                "no",
+                "unsure",
+                name="separate_prep",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "menu_accurate",
+            sa.Enum(
+                "yes",
+                "no",
+                "unsure",
+                name="menu_accurate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "cross_contact_controls",
+            sa.Enum(
+                "yes",
+                "no",
+                "unsure",
+                name="cross_contact_controls",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "gf_options",
+            sa.Enum(
+                "yes",
+                "no",
+                "unsure",
+                name="gf_options",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "fully_gf_venue",
+            sa.Enum(
+                "yes",
+                "no",
+                "unsure",
+                name="fully_gf_venue",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("staff_knowledge", sa.Integer(), nullable=True),
+        sa.Column(
+            "reaction",
+            sa.Enum(
+                "none",
+                "mild",
+                "significant",
+                name="reaction",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "visible",
+                "flagged",
+                "hidden",
+                name="status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("flag_count", sa.Integer(), nullable=False),
+        sa.Column("is_superseded", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("char_length(comment) <= 1000", name=op.f("ck_reports_comment_length")),
+        sa.CheckConstraint("char_length(items) <= 200", name=op.f("ck_reports_items_length")),
+        sa.CheckConstraint(
+            "num_nonnulls(user_id, contributor_key) = 1", name=op.f("ck_reports_one_contributor")
+        ),
+        sa.CheckConstraint(
+            "staff_knowledge BETWEEN 1 AND 3", name=op.f("ck_reports_staff_knowledge_range")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reports_user_id")),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_reports_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("user_id", "client_key", name=op.f("uq_reports_user_id_client_key")),
+    )
+    op.create_index(
+        "ix_reports_moderated",
+        "reports",
+        ["status"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'visible'"),
+    )
+    op.create_index(
+        "ix_reports_one_per_visit",
+        "reports",
+        ["user_id", "venue_id", "visit_date"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL AND NOT is_superseded"),
+    )
+    op.create_index(
+        op.f("ix_reports_venue_id_visit_date_created_at_id"),
+        "reports",
+        ["venue_id", "visit_date", "created_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reports_venue_id_visit_date_created_at_id"), table_name="reports")
+    op.drop_index(
+        "ix_reports_one_per_visit",
+        table_name="reports",
+        postgresql_where=sa.text("deleted_at IS NULL AND NOT is_superseded"),
+    )
+    op.drop_index(
+        "ix_reports_moderated",
+        table_name="reports",
+        postgresql_where=sa.text("status <> 'visible'"),
+    )
+    op.drop_table("reports")
+    op.drop_index(
+        "ix_venues_search",
+        table_name="venues",
+        postgresql_using="gist",
+        postgresql_ops={"search_name": "gist_trgm_ops"},
+    )
+    op.drop_index(
+        "ix_venues_pins",
+        table_name="venues",
+        postgresql_include=["id", "name", "guidance", "cautions", "filter_tags"],
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
     op.drop_index(op.f("ix_venues_merged_into_id"), table_name="venues")
-    op.drop_index("ix_venues_location", table_name="venues", postgresql_using="gist")
     op.drop_index(op.f("ix_venues_aggregates_expire_on"), table_name="venues")
     op.drop_table("venues")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
@@ -274,3 +537,7 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("postal_codes")
+    op.drop_index(op.f("ix_places_lat_lng_search_key"), table_name="places")
+    op.drop_table("places")
+    op.drop_table("place_names")
