@@ -1,0 +1,15 @@
+import { apiClient, withToken } from './client';
+
+/** @typedef {import('./schema').components['schemas']['Lists']} Lists */
+
+/** @returns {Promise<Lists>} */
+export async function fetchLists(token) {
+  const response = await apiClient.get('/lists', withToken(token));
+  return response.data;
+}
+
+/** @returns {Promise<Lists>} */
+export async function replaceLists({ baseRevision, items }, token) {
+  const response = await apiClient.put('/lists', { baseRevision, items }, withToken(token));
+  return response.data;
+}
