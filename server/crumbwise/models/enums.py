@@ -58,3 +58,15 @@ class ReportStatus(StrEnum):
     VISIBLE = "visible"
     FLAGGED = "flagged"
     HIDDEN = "hidden"
+
+
+class CautionKind(StrEnum):
+    SIGNIFICANT_REACTION = "significant_reaction"
+    NO_GF_OPTIONS = "no_gf_options"
+    NO_CROSS_CONTACT_CONTROLS = "no_cross_contact_controls"
+
+
+class OpenState(StrEnum):
+    OPEN = "open"
+    CLOSED = "closed"
+    UNKNOWN = "unknown"

@@ -11,6 +11,14 @@ from crumbwise.models.venue import Venue
 
 MAX_COMMENT_LENGTH = 1000
 MAX_ITEMS_LENGTH = 200
+QUESTION_NAMES = (
+    "dedicated_fryer",
+    "separate_prep",
+    "cross_contact_controls",
+    "menu_accurate",
+    "gf_options",
+    "fully_gf_venue",
+)
 
 
 def _create_answer_column(column_name: str) -> MappedColumn[Answer]:
@@ -34,6 +42,7 @@ class Report(Model):
             postgresql_where=text("deleted_at IS NULL AND NOT is_superseded"),
         ),
         Index(None, "venue_id", "visit_date", "created_at", "id"),
+        Index("ix_reports_moderated", "status", postgresql_where=text("status <> 'visible'")),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -2,8 +2,16 @@ import uuid
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    ForeignKey,
+    Index,
+    SmallInteger,
+    UniqueConstraint,
+    text,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crumbwise.models.base import (
@@ -14,8 +22,15 @@ from crumbwise.models.base import (
     create_location_column,
 )
 from crumbwise.models.enums import Category, Guidance, InfoLevel
+from crumbwise.models.filter_tags import build_filter_tags_sql
 
 MAX_NAME_LENGTH = 120
+MAX_ADDRESS_LENGTH = 200
+MAX_OPENING_HOURS_LENGTH = 255
+MAX_PHONE_LENGTH = 40
+MAX_WEBSITE_LENGTH = 300
+MAX_CUISINE_LENGTH = 40
+MAX_CUISINE_COUNT = 20
 
 
 class Venue(Model):
@@ -24,8 +39,25 @@ class Venue(Model):
         CheckConstraint(f"char_length(name) BETWEEN 1 AND {MAX_NAME_LENGTH}", name="name_length"),
         CheckConstraint("lat BETWEEN -90 AND 90", name="lat_range"),
         CheckConstraint("lng BETWEEN -180 AND 180", name="lng_range"),
+        CheckConstraint("merged_into_id IS NULL OR closed_at IS NOT NULL", name="merged_is_closed"),
         UniqueConstraint("created_by_id", "client_key"),
-        Index("ix_venues_location", "location", postgresql_using="gist"),
+        # The only spatial index: given a second one, the planner can pick the one without filters.
+        Index(
+            "ix_venues_search",
+            "location",
+            "filter_tags",
+            "search_name",
+            postgresql_using="gist",
+            postgresql_ops={"search_name": "gist_trgm_ops"},
+        ),
+        # Answers a map viewport with an index-only scan.
+        Index(
+            "ix_venues_pins",
+            "lat",
+            "lng",
+            postgresql_include=["id", "name", "guidance", "cautions", "filter_tags"],
+            postgresql_where=text("closed_at IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -43,6 +75,8 @@ class Venue(Model):
     country_code: Mapped[str | None]
     time_zone: Mapped[str]
     opening_hours: Mapped[str | None]
+    # Derived from `opening_hours` by `compile_weekly_hours`.
+    weekly_hours: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     phone: Mapped[str | None]
     website: Mapped[str | None]
 
@@ -59,6 +93,7 @@ class Venue(Model):
     closed_at: Mapped[datetime | None]
     merged_into_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("venues.id"), index=True)
 
+    # The remaining columns are derived from the reports by `recompute_aggregates`.
     guidance: Mapped[Guidance] = mapped_column(
         create_enum_type(Guidance, "guidance"), default=Guidance.UNKNOWN
     )
@@ -70,4 +105,15 @@ class Venue(Model):
     dedicated_gf_claim_count: Mapped[int] = mapped_column(default=0)
     last_report_at: Mapped[datetime | None]
     cautions: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    reported_meal_types: Mapped[list[str]] = mapped_column(default=list)
+    has_reported_gf_options: Mapped[bool] = mapped_column(default=False)
+    has_reported_dedicated_fryer: Mapped[bool] = mapped_column(default=False)
+    has_reported_separate_prep: Mapped[bool] = mapped_column(default=False)
+    under_review_count: Mapped[int] = mapped_column(default=0)
+    # Read it with `get_statistics`: it is NULL until the first report.
+    statistics: Mapped[dict[str, Any] | None] = mapped_column(JSONB)
     aggregates_expire_on: Mapped[date | None] = mapped_column(index=True)
+
+    filter_tags: Mapped[str] = mapped_column(
+        TSVECTOR, Computed(build_filter_tags_sql(), persisted=True), deferred=True
+    )

@@ -1,0 +1,81 @@
+"""Adds a venue for a diner, once for each client key and never as a duplicate."""
+
+import uuid
+from collections.abc import Mapping
+from typing import Any
+
+from sqlalchemy import Row, func, select
+
+from crumbwise.clock import get_now
+from crumbwise.errors import ApiError
+from crumbwise.extensions import db
+from crumbwise.models.user import User
+from crumbwise.models.venue import Venue
+from crumbwise.services.abusive_text import reject_abusive_text
+from crumbwise.services.duplicates import are_names_similar
+from crumbwise.services.nearest_venues import DISTANCE, IS_WITHIN_RADIUS
+from crumbwise.services.user_locks import lock_user
+from crumbwise.services.venue_editing import apply_venue_changes
+from crumbwise.services.venue_lookup import get_venue
+from crumbwise.services.venue_summaries import SUMMARY_COLUMNS, summarize_result
+
+DUPLICATE_RADIUS_METERS = 50
+CREATION_LOCK_NAME = "venue_creation"
+EMPTY_VALUES: tuple[object, ...] = (None, "", [])
+
+SELECT_RESULTS = select(*SUMMARY_COLUMNS, DISTANCE.label("distance"))
+
+
+class DuplicateVenueError(ApiError):
+    status = 409
+    code = "duplicate_venue"
+    message = "This place seems to be on Crumbwise already."
+
+
+def create_venue(
+    user: User, client_key: uuid.UUID, osm_id: str | None, values: Mapping[str, Any]
+) -> tuple[Venue, bool]:
+    """Return the venue, and whether it is new rather than the result of a repeated `client_key`."""
+    lock_user(user.id)
+    replayed_id = db.session.scalar(
+        select(Venue.id).where(Venue.created_by_id == user.id, Venue.client_key == client_key)
+    )
+    if replayed_id:
+        return get_venue(replayed_id), False
+
+    reject_abusive_text(name=values["name"], address=values.get("address"))
+    venue = Venue(created_by_id=user.id, client_key=client_key, osm_id=osm_id)
+    entered_values = {name: value for name, value in values.items() if value not in EMPTY_VALUES}
+    apply_venue_changes(venue, entered_values)
+    # No constraint can express similarity, so creations take turns. Each lasts a few milliseconds.
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(CREATION_LOCK_NAME))))
+    _reject_duplicate(venue)
+    db.session.add(venue)
+    db.session.commit()
+    return venue, True
+
+
+def find_duplicates(name: str, lat: float, lng: float) -> list[Row[Any]]:
+    """Return the searchable venues within 50 m whose names resemble `name`, nearest first."""
+    rows = db.session.execute(
+        SELECT_RESULTS.where(Venue.closed_at.is_(None), IS_WITHIN_RADIUS).order_by("distance"),
+        {"lat": lat, "lng": lng, "radius": DUPLICATE_RADIUS_METERS},
+    )
+    return [row for row in rows if are_names_similar(name, row.name)]
+
+
+def _reject_duplicate(venue: Venue) -> None:
+    rows = _find_same_map_point(venue) or find_duplicates(venue.name, venue.lat, venue.lng)
+    if rows:
+        now = get_now()
+        raise DuplicateVenueError(matches=[summarize_result(row, now) for row in rows])
+
+
+def _find_same_map_point(venue: Venue) -> list[Row[Any]]:
+    if venue.osm_id is None:
+        return []
+    existing_id = db.session.scalar(
+        select(func.coalesce(Venue.merged_into_id, Venue.id)).where(Venue.osm_id == venue.osm_id)
+    )
+    position = {"lat": venue.lat, "lng": venue.lng}
+    return list(db.session.execute(SELECT_RESULTS.where(Venue.id == existing_id), position))
