@@ -28,7 +28,7 @@ function RowIndicator({ role, checked }) {
  * @param {string} [props.subtitle]
  * @param {string} [props.value] A setting's current value.
  * @param {string} [props.icon]
- * @param {string} [props.tone] A key of `theme.tones`.
+ * @param {string | {color: string, tint: string}} [props.tone] A key of `theme.tones`, or a pair.
  * @param {'button' | 'link' | 'radio' | 'checkbox'} [props.role] Selects the trailing indicator.
  * @param {boolean} [props.checked] The state of a radio or checkbox row.
  * @param {import('react').ReactNode} [props.trailing] Replaces the indicator; null removes it.

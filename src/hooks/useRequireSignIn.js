@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import { usePendingActionStore } from '../stores/pendingAction';
+import { setPendingAction } from '../stores/pendingAction';
 import { useSessionStore } from '../stores/session';
 
 /**
@@ -17,7 +17,7 @@ export function useRequireSignIn() {
         action();
         return;
       }
-      usePendingActionStore.setState({ action });
+      setPendingAction(action);
       navigation.navigate('SignIn');
     },
     [navigation],

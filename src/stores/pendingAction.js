@@ -1,4 +1,15 @@
-import { create } from 'zustand';
+import { useSessionStore } from './session';
 
-/** The action that a guest started, to resume after sign-in. Route params cannot hold a function. */
-export const usePendingActionStore = create(() => ({ action: null }));
+// The action that a guest started. Route params cannot hold a function.
+let pendingAction = null;
+
+export function setPendingAction(action) {
+  pendingAction = action;
+}
+
+/** Runs the pending action if the user has signed in, and otherwise discards it. */
+export function settlePendingAction() {
+  const action = pendingAction;
+  pendingAction = null;
+  if (useSessionStore.getState().user) action?.();
+}

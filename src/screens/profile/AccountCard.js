@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { useStyles } from '../../theme';
+
+import { Avatar } from './Avatar';
+import { DisplayNameDialog } from './DisplayNameDialog';
+
+/** @param {{user: import('../../api/me').User}} props */
+export function AccountCard({ user }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <Avatar name={user.displayName} />
+      <View style={styles.text}>
+        <AppText variant="section">{user.displayName ?? t('guidance.report.anonymous')}</AppText>
+        <AppText variant="small" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+          {user.authId}
+        </AppText>
+      </View>
+      <IconButton
+        icon="pencil-outline"
+        variant="tinted"
+        label={t('profile.editName')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <DisplayNameDialog onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+    text: { flex: 1 },
+  });
