@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { App } from '../src/App';
 import { deviceServices } from '../src/services/deviceServices';
 
+import { DemoAreaButton } from './DemoAreaButton';
 import { buildApiUrl } from './apiUrl';
 import { createFakeBilling } from './fakeBilling';
 
@@ -13,5 +14,10 @@ const services = {
 };
 
 export function PhoneRoot() {
-  return <App services={services} />;
+  return (
+    <>
+      <App services={services} />
+      <DemoAreaButton />
+    </>
+  );
 }

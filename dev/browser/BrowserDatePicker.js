@@ -6,7 +6,7 @@ import { Sheet } from '../../src/components/Sheet';
 import { useTheme } from '../../src/theme';
 
 /** @param {import('../../src/services/DatePicker').DatePickerProps} props */
-export function BrowserDatePicker({ value, maximumDate, onChange, onClose }) {
+export function BrowserDatePicker({ mode = 'date', value, maximumDate, onChange, onClose }) {
   const { t } = useTranslation();
   const { colors, radius, spacing, typography } = useTheme();
   const [selectedDate, setSelectedDate] = useState(value);
@@ -19,13 +19,13 @@ export function BrowserDatePicker({ value, maximumDate, onChange, onClose }) {
   return (
     <Sheet
       visible
-      title={t('common.pickDate')}
+      title={t(`common.picker.${mode}`)}
       onClose={onClose}
       footer={<Button label={t('common.done')} disabled={!selectedDate} onPress={confirmDate} />}
     >
       <input
-        type="date"
-        aria-label={t('common.pickDate')}
+        type={mode}
+        aria-label={t(`common.picker.${mode}`)}
         value={selectedDate}
         max={maximumDate}
         onChange={(event) => setSelectedDate(event.target.value)}

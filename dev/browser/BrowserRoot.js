@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { App } from '../../src/App';
 import { isRtlLanguage } from '../../src/i18n/languages';
+import { DemoAreaButton } from '../DemoAreaButton';
 import { buildApiUrl } from '../apiUrl';
 import { createFakeBilling } from '../fakeBilling';
 
@@ -27,6 +28,8 @@ export function BrowserRoot() {
   return (
     <View lang={language} dir={isRtlLanguage(language) ? 'rtl' : 'ltr'} style={styles.root}>
       <App services={services} />
+      {/* Browser tests and screenshots show the app alone. */}
+      {!navigator.webdriver && <DemoAreaButton />}
     </View>
   );
 }

@@ -8,30 +8,41 @@ import { Sheet } from '../components/Sheet';
 import { useTheme } from '../theme';
 import { parseDate, toIsoDate } from '../utils/dates';
 
+const MODES = {
+  date: { parse: parseDate, serialize: toIsoDate, iosDisplay: 'inline' },
+  time: {
+    parse: (clockTime) => new Date(`2000-01-01T${clockTime}:00`),
+    serialize: (date) => date.toTimeString().slice(0, 5),
+    iosDisplay: 'spinner',
+  },
+};
+
 /**
  * @typedef {object} DatePickerProps
- * @property {string} value YYYY-MM-DD.
+ * @property {'date' | 'time'} [mode]
+ * @property {string} value YYYY-MM-DD, or HH:MM in the time mode.
  * @property {string} [maximumDate] YYYY-MM-DD.
- * @property {(value: string) => void} onChange Called before `onClose` if the user picked a date.
+ * @property {(value: string) => void} onChange Called before `onClose` if the user picked a value.
  * @property {() => void} onClose
  */
 
 /**
- * The platform's date picker as a modal that is open while it is mounted.
+ * The platform's date or time picker as a modal that is open while it is mounted.
  * @param {DatePickerProps} props
  */
-export function DatePicker({ value, maximumDate, onChange, onClose }) {
+export function DatePicker({ mode = 'date', value, maximumDate, onChange, onClose }) {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
-  const [selectedDate, setSelectedDate] = useState(() => parseDate(value));
+  const { parse, serialize, iosDisplay } = MODES[mode];
+  const [selectedDate, setSelectedDate] = useState(() => parse(value));
   const pickerProps = {
-    mode: 'date',
+    mode,
     value: selectedDate,
     maximumDate: maximumDate && parseDate(maximumDate),
   };
 
   const confirmDate = (date) => {
-    onChange(toIsoDate(date));
+    onChange(serialize(date));
     onClose();
   };
 
@@ -48,13 +59,13 @@ export function DatePicker({ value, maximumDate, onChange, onClose }) {
   return (
     <Sheet
       visible
-      title={t('common.pickDate')}
+      title={t(`common.picker.${mode}`)}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={() => confirmDate(selectedDate)} />}
     >
       <DateTimePicker
         {...pickerProps}
-        display="inline"
+        display={iosDisplay}
         locale={i18n.language}
         accentColor={colors.green}
         onValueChange={(_event, date) => setSelectedDate(date)}

@@ -17,7 +17,7 @@ function createMemoryTokenStorage() {
   };
 }
 
-/** Picks the YYYY-MM-DD date that a test passes to `fireEvent.changeText`. */
+/** Picks the date (YYYY-MM-DD) or time (HH:MM) that a test passes to `fireEvent.changeText`. */
 function FakeDatePicker({ value, onChange, onClose }) {
   const pickDate = (date) => {
     onChange(date);

@@ -5,6 +5,7 @@ import '@shopify/flash-list/jestSetup';
 import { i18n } from '../../src/i18n';
 
 import { setDeviceLocale } from './device';
+import { setDeviceLocation } from './location';
 import { resetStores } from './zustand';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,6 +28,7 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'bare', expoConfig: require('../../app.json').expo },
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-location', () => require('./location').expoLocationMock);
 jest.mock('expo-localization', () => {
   const getLocales = jest.fn();
   return { getLocales, useLocales: () => getLocales() };
@@ -36,6 +38,7 @@ configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   setDeviceLocale('en-GB');
+  setDeviceLocation();
   resetStores();
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');

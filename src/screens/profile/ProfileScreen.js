@@ -4,6 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import { PageTitle } from '../../components/PageTitle';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
+import { QueueBanner } from '../../components/offline/QueueBanner';
 import { SupporterRow } from '../../components/supporter/SupporterRow';
 import { useUser } from '../../hooks/account';
 
@@ -27,6 +28,7 @@ export function ProfileScreen({ navigation }) {
       ) : (
         <GuestCard onSignIn={() => navigation.navigate('SignIn')} />
       )}
+      <QueueBanner />
       {user && (
         <RowGroup title={t('profile.sections.community')}>
           <ListRow
