@@ -11,6 +11,67 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "bundled_files",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sha256", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_bundled_files")),
+    )
+    op.create_table(
+        "map_points",
+        sa.Column("osm_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "cafe",
+                "restaurant",
+                "bakery",
+                "pub",
+                "fast_food",
+                "other",
+                name="category",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+            ),
+            sa.Computed("(st_setsrid(st_makepoint(lng, lat), 4326))::geography", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("cuisines", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("meal_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("dietary_tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("opening_hours", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.CheckConstraint("lat BETWEEN -90 AND 90", name=op.f("ck_map_points_lat_range")),
+        sa.CheckConstraint("lng BETWEEN -180 AND 180", name=op.f("ck_map_points_lng_range")),
+        sa.PrimaryKeyConstraint("osm_id", name=op.f("pk_map_points")),
+    )
+    op.create_index(
+        "ix_map_points_search",
+        "map_points",
+        ["location", "search_name"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={"search_name": "gist_trgm_ops"},
+    )
+    op.create_table(
         "place_names",
         sa.Column("size_class", sa.Integer(), nullable=False),
         sa.Column("search_key", sa.Text(collation="C"), nullable=False),
@@ -329,6 +390,83 @@ def upgrade() -> None:
         postgresql_ops={"search_name": "gist_trgm_ops"},
     )
     op.create_table(
+        "corrections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("client_key", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "closed",
+                "duplicate",
+                "wrong_details",
+                name="kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("duplicate_of_id", sa.Uuid(), nullable=True),
+        sa.Column("changes", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "applied",
+                "dismissed",
+                name="status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("resolved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(kind = 'duplicate') = (duplicate_of_id IS NOT NULL)",
+            name=op.f("ck_corrections_duplicate"),
+        ),
+        sa.CheckConstraint(
+            "(status = 'open') = (resolved_at IS NULL)", name=op.f("ck_corrections_resolution_time")
+        ),
+        sa.CheckConstraint("char_length(note) <= 500", name=op.f("ck_corrections_note_length")),
+        sa.ForeignKeyConstraint(
+            ["duplicate_of_id"], ["venues.id"], name=op.f("fk_corrections_duplicate_of_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by_id"],
+            ["users.id"],
+            name=op.f("fk_corrections_resolved_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_corrections_user_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["venue_id"], ["venues.id"], name=op.f("fk_corrections_venue_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_corrections")),
+        sa.UniqueConstraint(
+            "user_id", "client_key", name=op.f("uq_corrections_user_id_client_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_corrections_duplicate_of_id"), "corrections", ["duplicate_of_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_corrections_resolved_by_id"), "corrections", ["resolved_by_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_corrections_status_created_at_id"),
+        "corrections",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_corrections_venue_id"), "corrections", ["venue_id"], unique=False)
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -496,9 +634,101 @@ def upgrade() -> None:
         ["venue_id", "visit_date", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "offensive",
+                "not_dining_info",
+                name="reason",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["report_id"], ["reports.id"], name=op.f("fk_flags_report_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_flags_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flags")),
+        sa.UniqueConstraint("report_id", "user_id", name=op.f("uq_flags_report_id_user_id")),
+    )
+    op.create_index(op.f("ix_flags_user_id"), "flags", ["user_id"], unique=False)
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hide",
+                "restore",
+                "suspend",
+                "unsuspend",
+                name="kind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("target_user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_moderation_actions_report_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["target_user_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_actions_target_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_moderator_id"),
+        "moderation_actions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_report_id"), "moderation_actions", ["report_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_target_user_id"),
+        "moderation_actions",
+        ["target_user_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_moderation_actions_target_user_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_report_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_moderator_id"), table_name="moderation_actions")
+    op.drop_table("moderation_actions")
+    op.drop_index(op.f("ix_flags_user_id"), table_name="flags")
+    op.drop_table("flags")
     op.drop_index(op.f("ix_reports_venue_id_visit_date_created_at_id"), table_name="reports")
     op.drop_index(
         "ix_reports_one_per_visit",
@@ -511,6 +741,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("status <> 'visible'"),
     )
     op.drop_table("reports")
+    op.drop_index(op.f("ix_corrections_venue_id"), table_name="corrections")
+    op.drop_index(op.f("ix_corrections_status_created_at_id"), table_name="corrections")
+    op.drop_index(op.f("ix_corrections_resolved_by_id"), table_name="corrections")
+    op.drop_index(op.f("ix_corrections_duplicate_of_id"), table_name="corrections")
+    op.drop_table("corrections")
     op.drop_index(
         "ix_venues_search",
         table_name="venues",
@@ -541,3 +776,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_places_lat_lng_search_key"), table_name="places")
     op.drop_table("places")
     op.drop_table("place_names")
+    op.drop_index(
+        "ix_map_points_search",
+        table_name="map_points",
+        postgresql_using="gist",
+        postgresql_ops={"search_name": "gist_trgm_ops"},
+    )
+    op.drop_table("map_points")
+    op.drop_table("bundled_files")
