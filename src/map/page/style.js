@@ -1,0 +1,16 @@
+import { buildBaseLayers, buildBaseSources } from './baseLayers';
+import { buildVenueLayers, buildVenueSources } from './venueLayers';
+
+/**
+ * The whole map as a function of its state. With no `glyphs`, MapLibre draws labels in CSS fonts.
+ *
+ * @param {import('../protocol').MapState & {hasStreetDetail: boolean}} state
+ * @returns {import('maplibre-gl').StyleSpecification}
+ */
+export function buildStyle(state) {
+  return {
+    version: 8,
+    sources: { ...buildBaseSources(state), ...buildVenueSources(state) },
+    layers: [...buildBaseLayers(state), ...buildVenueLayers(state)],
+  };
+}

@@ -1,0 +1,75 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { useVenuePins } from '../../hooks/useVenuePins';
+import { VenueMap } from '../../map/VenueMap';
+import { toPin } from '../../map/pins';
+import { useLocationStore } from '../../stores/location';
+import { getDistanceMeters } from '../../utils/coordinates';
+
+import { MapControls } from './MapControls';
+import { useDiscoverCamera } from './useDiscoverCamera';
+
+const MIN_NEW_AREA_DISTANCE_METERS = 100;
+
+/** The viewport is state of this component alone, so that a pan does not re-render the list. */
+export function DiscoverMap({ origin, filters, results, insets, footerStyle, onVenuePress }) {
+  const { t } = useTranslation();
+  const userPosition = useLocationStore((state) => state.position);
+  const selectPlace = useLocationStore((state) => state.selectPlace);
+  const [viewport, setViewport] = useState(null);
+  const [selectedId, setSelectedId] = useState(null);
+
+  const hasUserMoved = Boolean(viewport?.isUserMove);
+  const { camera, recenter } = useDiscoverCamera(origin, results.venues, hasUserMoved);
+  const pinResults = useVenuePins(viewport?.bounds, filters);
+  const listedPins = useMemo(() => results.venues?.map(toPin) ?? [], [results.venues]);
+
+  const isNewArea =
+    hasUserMoved &&
+    (!origin || getDistanceMeters(origin, viewport.center) > MIN_NEW_AREA_DISTANCE_METERS);
+
+  function handlePinPress(venueId) {
+    setSelectedId(venueId);
+    onVenuePress(venueId);
+  }
+
+  return (
+    <VenueMap
+      camera={camera}
+      insets={insets}
+      pins={pinResults?.items ?? listedPins}
+      clusters={pinResults?.clusters}
+      selectedId={selectedId}
+      userPosition={userPosition}
+      footer={<MapControls onRecenter={recenter} />}
+      footerStyle={footerStyle}
+      onViewportChange={setViewport}
+      onPinPress={handlePinPress}
+      onPress={() => setSelectedId(null)}
+    >
+      {isNewArea && (
+        <View style={[styles.searchArea, { top: insets.top }]}>
+          <Chip
+            raised
+            icon="refresh"
+            label={t('discover.map.searchArea')}
+            onPress={() => selectPlace(viewport.center)}
+          />
+        </View>
+      )}
+    </VenueMap>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchArea: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});

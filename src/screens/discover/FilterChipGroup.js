@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../components/Chip';
+import { useStyles } from '../../theme';
+
+import { SectionTitle } from './SectionTitle';
+
+/**
+ * @param {object} props
+ * @param {{value: unknown, label: string}[]} props.options
+ * @param {unknown[]} props.selectedValues
+ * @param {'checkbox' | 'radio'} [props.role]
+ */
+export function FilterChipGroup({ title, options, selectedValues, role = 'checkbox', onPress }) {
+  const styles = useStyles(createStyles);
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <View
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={title}
+        style={styles.chips}
+      >
+        {options.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role={role}
+            label={label}
+            selected={selectedValues.includes(value)}
+            onPress={() => onPress(value)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

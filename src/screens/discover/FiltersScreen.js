@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/RowGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Toggle } from '../../components/Toggle';
+import { useFiltersStore } from '../../stores/filters';
+import { useStyles } from '../../theme';
+import { DEFAULT_FILTERS, RADIUS_OPTIONS_KM, toggleValue } from '../../utils/filters';
+import { formatDistance } from '../../utils/format';
+import { PRACTICE_ICONS } from '../../utils/practices';
+import { CUISINES, DIETARY_TAGS, MEAL_TYPES } from '../../utils/venueOptions';
+
+import { FilterChipGroup } from './FilterChipGroup';
+import { GuidanceFilter } from './GuidanceFilter';
+
+export function FiltersScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { filters, updateFilters } = useFiltersStore();
+  const [draft, setDraft] = useState(filters);
+  const updateDraft = (changes) => setDraft((current) => ({ ...current, ...changes }));
+
+  function applyDraft() {
+    updateFilters(draft);
+    navigation.goBack();
+  }
+
+  const getToggleProps = (name) => ({
+    value: draft[name],
+    onValueChange: (value) => updateDraft({ [name]: value }),
+  });
+
+  const getChipGroupProps = (name) => ({
+    selectedValues: draft[name],
+    onPress: (value) => updateDraft({ [name]: toggleValue(draft[name], value) }),
+  });
+
+  const cuisineOptions = CUISINES.map((value) => ({
+    value,
+    label: t(`guidance.cuisine.${value}`),
+  })).sort((first, second) => first.label.localeCompare(second.label, i18n.language));
+
+  const footer = (
+    <View style={styles.actions}>
+      <Button
+        variant="secondary"
+        label={t('discover.filters.reset')}
+        style={styles.reset}
+        onPress={() => setDraft(DEFAULT_FILTERS)}
+      />
+      <Button label={t('discover.filters.apply')} style={styles.apply} onPress={applyDraft} />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader leading="close" title={t('discover.filters.title')} />}
+      footer={footer}
+    >
+      <GuidanceFilter
+        value={draft.minGuidance}
+        onChange={(minGuidance) => updateDraft({ minGuidance })}
+      />
+      <RowGroup title={t('discover.filters.show')}>
+        <Toggle
+          icon="clock-outline"
+          label={t('discover.filters.openNow')}
+          {...getToggleProps('openNow')}
+        />
+        <Toggle
+          icon="comment-text-outline"
+          label={t('discover.filters.hasReports')}
+          {...getToggleProps('hasReports')}
+        />
+        {['dedicatedFryer', 'separatePrep'].map((name) => (
+          <Toggle
+            key={name}
+            icon={PRACTICE_ICONS[name]}
+            label={t(`guidance.practice.${name}`)}
+            {...getToggleProps(name)}
+          />
+        ))}
+      </RowGroup>
+      <AppText variant="caption" color="textMuted" style={styles.hint}>
+        {t('discover.filters.kitchenHint')}
+      </AppText>
+      <FilterChipGroup
+        role="radio"
+        title={t('discover.filters.radius')}
+        options={RADIUS_OPTIONS_KM.map((value) => ({ value, label: formatDistance(value * 1000) }))}
+        selectedValues={[draft.radius]}
+        onPress={(radius) => updateDraft({ radius })}
+      />
+      <FilterChipGroup
+        title={t('discover.filters.diet')}
+        options={DIETARY_TAGS.map((value) => ({ value, label: t(`guidance.diet.${value}`) }))}
+        {...getChipGroupProps('diet')}
+      />
+      <FilterChipGroup
+        title={t('discover.filters.meal')}
+        options={MEAL_TYPES.map((value) => ({ value, label: t(`guidance.meal.${value}`) }))}
+        {...getChipGroupProps('meal')}
+      />
+      <FilterChipGroup
+        title={t('discover.filters.cuisine')}
+        options={cuisineOptions}
+        {...getChipGroupProps('cuisine')}
+      />
+    </Screen>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    hint: { marginTop: -spacing.xs, marginHorizontal: spacing.xs },
+    actions: { flexDirection: 'row', gap: spacing.ms },
+    reset: { flexGrow: 1, flexShrink: 1 },
+    apply: { flexGrow: 3, flexShrink: 1 },
+  });

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { useStyles } from '../../theme';
+import { showToast } from '../../utils/toast';
+
+import { useDeviceOrigin } from './useDeviceOrigin';
+
+const CONTROL_SIZE = 48;
+
+export function MapControls({ onRecenter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const { problem, requiresSettings, switchToDevice, openSettings } = useDeviceOrigin();
+
+  async function handleRecenter() {
+    onRecenter();
+    const isAllowed = await switchToDevice();
+    if (!isAllowed && requiresSettings) {
+      showToast({
+        type: 'info',
+        message: problem.title,
+        action: { label: t('discover.location.openSettings'), onPress: openSettings },
+      });
+    }
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        icon="silverware-fork-knife"
+        label={t('discover.suggestions.title')}
+        style={styles.suggestions}
+        onPress={() => navigation.navigate('Suggestions')}
+      />
+      <IconButton
+        icon={problem ? 'crosshairs-question' : 'crosshairs-gps'}
+        color={problem ? 'textMuted' : 'green'}
+        size={CONTROL_SIZE}
+        label={t('discover.map.recentre')}
+        onPress={handleRecenter}
+      />
+    </View>
+  );
+}
+
+const createStyles = ({ radius, shadows, spacing }) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      justifyContent: 'space-between',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.gutter,
+      pointerEvents: 'box-none',
+    },
+    suggestions: {
+      flexShrink: 1,
+      minHeight: CONTROL_SIZE,
+      borderRadius: radius.capsule,
+      ...shadows.raised,
+    },
+  });

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { ErrorState } from '../../components/ErrorState';
+import { PlaceList } from '../../components/PlaceList';
+import { SkeletonList } from '../../components/SkeletonList';
+import { VenueCard } from '../../components/venue/VenueCard';
+import { getErrorMessage } from '../../utils/errors';
+
+import { NoSearchResults } from './NoSearchResults';
+import { SectionTitle } from './SectionTitle';
+
+const MAX_PLACES_BESIDE_VENUES = 3;
+
+/** @param {{search: ReturnType<typeof import('./useCombinedSearch').useCombinedSearch>}} props */
+export function SearchResults({ search, onPlacePress, onVenuePress }) {
+  const { t } = useTranslation();
+  const [showsHiddenVenues, setShowsHiddenVenues] = useState(false);
+  const { venues, hiddenVenues, places, isPlaceQuery, isSettled, error, retry } = search;
+  const hasVenues = venues.length + hiddenVenues.length > 0;
+
+  if (!hasVenues && places.length === 0) {
+    if (!isSettled) return <SkeletonList />;
+    if (error) return <ErrorState message={getErrorMessage(error, t)} onRetry={retry} />;
+    return <NoSearchResults query={search.query} hasOrigin={search.hasOrigin} />;
+  }
+
+  const renderVenueGroup = (title, groupVenues) =>
+    groupVenues.length > 0 && (
+      <>
+        <SectionTitle>{title}</SectionTitle>
+        {groupVenues.map((venue) => (
+          <VenueCard key={venue.id} venue={venue} onPress={() => onVenuePress(venue)} />
+        ))}
+      </>
+    );
+
+  const placeGroup = places.length > 0 && (
+    <PlaceList
+      title={t('discover.search.places')}
+      places={hasVenues ? places.slice(0, MAX_PLACES_BESIDE_VENUES) : places}
+      onSelect={onPlacePress}
+    />
+  );
+
+  return (
+    <>
+      {error && (
+        <Banner
+          tone="danger"
+          icon="cloud-alert-outline"
+          message={t('discover.search.partialFailure')}
+          onPress={retry}
+        />
+      )}
+      {isPlaceQuery && placeGroup}
+      {renderVenueGroup(t('discover.search.venues'), venues)}
+      {showsHiddenVenues && renderVenueGroup(t('discover.search.outsideFilters'), hiddenVenues)}
+      {!showsHiddenVenues && hiddenVenues.length > 0 && (
+        <Banner
+          icon="filter-variant"
+          title={t('discover.search.hiddenMatches', { count: hiddenVenues.length })}
+          onPress={() => setShowsHiddenVenues(true)}
+        />
+      )}
+      {!isPlaceQuery && placeGroup}
+    </>
+  );
+}

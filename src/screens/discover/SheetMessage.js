@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { useStyles } from '../../theme';
+
+/**
+ * An empty or error state that is low enough to fit the sheet in map view.
+ * @param {{icon: string, tone?: string, title: string, message: string, actions: object[]}} props
+ *   `actions` are Button props, the main one first.
+ */
+export function SheetMessage({ icon, tone, title, message, actions }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.text}>
+          <AppText role="heading" variant="cardTitle">
+            {title}
+          </AppText>
+          <AppText variant="small" color="textMuted">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {actions.map((action, index) => (
+          <Button
+            key={action.label}
+            size="small"
+            variant={index === 0 ? 'primary' : 'outline'}
+            style={styles.action}
+            {...action}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    card: { gap: spacing.ms, padding: spacing.ms },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+    text: { flex: 1 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    action: { flexGrow: 1, paddingHorizontal: spacing.ms },
+  });

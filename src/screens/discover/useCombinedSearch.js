@@ -1,0 +1,42 @@
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { useVenueSearch } from '../../hooks/useVenueSearch';
+import { useFiltersStore } from '../../stores/filters';
+import { isExactPlaceMatch } from '../../utils/places';
+
+/** Searches venues and places for `text` as it is typed. */
+export function useCombinedSearch(text) {
+  const query = useDebouncedValue(text.trim());
+  const hasOrigin = useSearchOrigin() !== null;
+  const filters = useFiltersStore((state) => state.filters);
+  const hasQuery = query !== '';
+
+  const placeSearch = usePlaceSearch(query);
+  const venueSearch = useVenueSearch({ q: query, filters, enabled: hasQuery });
+  const venues = hasQuery ? venueSearch.venues : [];
+  const places = hasQuery ? placeSearch.places : [];
+
+  // Shows that a venue exists when only the filters hide it, so that nobody adds it again.
+  const hasNoVenues = hasQuery && venueSearch.isSuccess && venues.length === 0;
+  const unfilteredSearch = useVenueSearch({ q: query, enabled: hasNoVenues });
+  const hasHiddenVenues = hasNoVenues && !unfilteredSearch.isPlaceholderData;
+
+  const searches = [placeSearch, venueSearch, unfilteredSearch].filter(
+    ({ isEnabled }) => isEnabled,
+  );
+  const failedSearches = searches.filter(({ isError }) => isError);
+  return {
+    query,
+    hasOrigin,
+    venues,
+    places,
+    hiddenVenues: hasHiddenVenues ? unfilteredSearch.venues : [],
+    isPlaceQuery: places.length > 0 && isExactPlaceMatch(places[0], query),
+    isSettled:
+      query === text.trim() &&
+      searches.every(({ isPending, isPlaceholderData }) => !isPending && !isPlaceholderData),
+    error: failedSearches[0]?.error,
+    retry: () => failedSearches.forEach(({ refetch }) => refetch()),
+  };
+}

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const MAX_RECENT_SEARCHES = 8;
+
+/**
+ * A chosen result. It holds no guidance, which would go out of date.
+ * @typedef {object} RecentSearch
+ * @property {string} key
+ * @property {string} title
+ * @property {string} subtitle
+ * @property {string} [venueId]
+ * @property {{lat: number, lng: number, label: string}} [place]
+ */
+
+export const useRecentSearchesStore = create(
+  persist(
+    (set) => ({
+      /** @type {RecentSearch[]} Newest first. */
+      searches: [],
+
+      /** @param {RecentSearch} search */
+      addSearch: (search) =>
+        set(({ searches }) => {
+          const otherSearches = searches.filter(({ key }) => key !== search.key);
+          return { searches: [search, ...otherSearches].slice(0, MAX_RECENT_SEARCHES) };
+        }),
+
+      clearSearches: () => set({ searches: [] }),
+    }),
+    {
+      name: 'recentSearches',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
+);
