@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { requestListSync } from '../offline/accountSync';
+import { useListSyncStatus } from '../offline/listSync';
 import { appendOperations, listsStore, selectLists } from '../stores/lists';
 import { getUserId } from '../stores/session';
 
@@ -13,9 +14,12 @@ export function useList(listId) {
   return listsStore.useStore((state) => selectLists(state).find(({ id }) => id === listId));
 }
 
-/** The time of the last successful sync, or null if this device has never synced the account. */
-export function useListsSyncedAt() {
-  return listsStore.useStore(({ data }) => data.syncedAt);
+/** `syncedAt` is null until this device has synced the account. */
+export function useListSyncState() {
+  return {
+    syncedAt: listsStore.useStore(({ data }) => data.syncedAt),
+    syncError: useListSyncStatus((status) => status.error),
+  };
 }
 
 /** Whether the list exists only on this device, because the account has no room for it. */

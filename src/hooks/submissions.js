@@ -7,7 +7,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { ApiError } from '../api/errors';
 import { requestUpload } from '../offline/accountSync';
 import { submitFromForm } from '../offline/formSubmission';
-import { queueStore, removeSubmission } from '../offline/submissionQueue';
+import { queueStore, removeSubmission, resolveQueuedVenue } from '../offline/submissionQueue';
 import { holdSubmission, releaseSubmission } from '../offline/uploader';
 import { getUserId, useSessionStore } from '../stores/session';
 import { showToast } from '../utils/toast';
@@ -35,6 +35,17 @@ export function useQueuedReports(venueId) {
 
 export function useQueuedVenues() {
   return useFilteredSubmissions(({ type }) => type === 'venue');
+}
+
+/** Removes a submission, and any reports that wait on it. */
+export function discardSubmission(key) {
+  return removeSubmission(getUserId(), key);
+}
+
+/** Settles a queued venue that is a duplicate: its reports go to the existing `venue`. */
+export async function chooseExistingVenue(key, venue) {
+  await resolveQueuedVenue(getUserId(), key, venue);
+  requestUpload();
 }
 
 function releaseToQueue(key) {
@@ -78,7 +89,7 @@ function useSubmitForm(type, submissionKey, toSubmissionFields) {
     },
   });
 
-  const discard = () => removeSubmission(getUserId(), key);
+  const discard = () => discardSubmission(key);
   return { submit: mutateAsync, discard, isPending, isStored };
 }
 

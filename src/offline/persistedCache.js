@@ -7,7 +7,7 @@ import { createSerialRunner } from './serialRunner';
 import { buildStorageKey, findKeys, parseJson, removeKeys } from './storage';
 
 const KEY_PREFIX = buildStorageKey('cache', '');
-const FLUSH_DELAY_MS = 200;
+export const FLUSH_DELAY_MS = 200;
 const EVICTED_MEMORY_TTL_MS = 5 * 60_000;
 
 /** `isFull` is true while data of a saved venue is missing from storage for lack of space. */

@@ -8,7 +8,7 @@ import { createAccountStore } from './accountStore';
  * @property {string} venueName
  * @property {string | null} queuedVenueKey The key of the queued venue that a report waits on.
  * @property {boolean} isRevised Whether an attempt may have delivered an earlier `payload`.
- * @property {{code: string, data: object} | null} refusal Set when the server has refused it.
+ * @property {{code?: string, message?: string} | null} refusal The error body of the server's refusal.
  */
 
 /** `createdVenueIds` maps the key of a delivered venue to its id, for forms that are still open. */
@@ -16,6 +16,11 @@ export const queueStore = createAccountStore('queue', { submissions: [], created
 
 function attachToVenue(report, venueId) {
   return { ...report, queuedVenueKey: null, payload: { ...report.payload, venueId } };
+}
+
+/** Whether a submission needs neither the user's decision nor another submission first. */
+export function isSendable({ refusal, queuedVenueKey }) {
+  return !refusal && !queuedVenueKey;
 }
 
 export async function readSubmission(userId, key) {
@@ -59,7 +64,6 @@ export function resolveQueuedVenue(userId, key, venue) {
   }));
 }
 
-/** @param {Submission['refusal']} refusal Null makes the submission eligible for upload again. */
 export function setRefusal(userId, key, refusal) {
   return queueStore.update(userId, ({ submissions }) => ({
     submissions: submissions.map((entry) => (entry.key === key ? { ...entry, refusal } : entry)),

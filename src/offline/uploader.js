@@ -5,6 +5,7 @@ import { invalidateVenue } from './queryCache';
 import { queryKeys } from './queryKeys';
 import { createSerialRunner } from './serialRunner';
 import {
+  isSendable,
   queueStore,
   readSubmission,
   removeSubmission,
@@ -62,19 +63,15 @@ export async function uploadSubmission(submission, account) {
       // An earlier attempt arrived, and its author has since deleted the report.
       await removeSubmission(account.userId, submission.key);
     } else if (error.kind === 'refused') {
-      await setRefusal(account.userId, submission.key, { code: error.code, data: error.data });
+      await setRefusal(account.userId, submission.key, error.data);
     }
     throw error;
   }
 }
 
-function isReady({ key, refusal, queuedVenueKey }) {
-  return !refusal && !queuedVenueKey && !heldKeys.has(key);
-}
-
 async function uploadIfReady(key, account) {
   const submission = await readSubmission(account.userId, key);
-  if (!submission || !isReady(submission)) return false;
+  if (!submission || !isSendable(submission) || heldKeys.has(key)) return false;
   await uploadSubmission(submission, account);
   return true;
 }

@@ -1,1 +1,3 @@
-export const routes = [];
+import { QueueScreen } from './QueueScreen';
+
+export const routes = [{ name: 'Queue', component: QueueScreen }];

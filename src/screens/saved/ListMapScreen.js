@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { OfflineBanner } from '../../components/offline/OfflineBanner';
+import { VenueCard } from '../../components/venue/VenueCard';
+import { useList } from '../../hooks/lists';
+import { useSavedVenues } from '../../hooks/savedVenues';
+import { VenueMap } from '../../map/VenueMap';
+import { toPin } from '../../map/pins';
+import { useLocationStore } from '../../stores/location';
+import { useStyles, useTheme } from '../../theme';
+import { getListName } from '../../utils/lists';
+
+import { MissingListScreen } from './MissingListScreen';
+
+export function ListMapScreen({ route }) {
+  const list = useList(route.params.listId);
+  return list ? <ListMap list={list} /> : <MissingListScreen />;
+}
+
+function ListMap({ list }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
+  const userPosition = useLocationStore((state) => state.position);
+  const { venuesById, updatedAt } = useSavedVenues(list.venueIds);
+  const [pressedId, setPressedId] = useState(null);
+  const [overlayHeight, setOverlayHeight] = useState(0);
+
+  const venues = useMemo(() => [...venuesById.values()].map(({ venue }) => venue), [venuesById]);
+  const pins = useMemo(() => venues.map(toPin), [venues]);
+  const camera = useMemo(() => ({ points: pins.map(({ lat, lng }) => ({ lat, lng })) }), [pins]);
+  const selectedVenue = venues.find(({ id }) => id === pressedId) ?? venues[0];
+
+  return (
+    <Screen scroll={false} header={<ScreenHeader title={getListName(list, t)} />}>
+      <VenueMap
+        pins={pins}
+        // The camera waits for the card's height, so that no pin starts underneath it.
+        camera={overlayHeight > 0 && pins.length > 0 ? camera : undefined}
+        selectedId={selectedVenue?.id}
+        userPosition={userPosition}
+        insets={{ top: 0, bottom: overlayHeight }}
+        onPinPress={setPressedId}
+      />
+      <View
+        style={[styles.overlay, { paddingBottom }]}
+        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+      >
+        <OfflineBanner updatedAt={updatedAt} />
+        {selectedVenue && (
+          <VenueCard
+            venue={selectedVenue}
+            onPress={() => navigation.navigate('VenueDetail', { venueId: selectedVenue.id })}
+            style={styles.card}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const createStyles = ({ shadows, spacing }) =>
+  StyleSheet.create({
+    overlay: {
+      position: 'absolute',
+      start: spacing.gutter,
+      end: spacing.gutter,
+      bottom: 0,
+      gap: spacing.sm,
+      pointerEvents: 'box-none',
+    },
+    card: shadows.floating,
+  });
