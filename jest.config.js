@@ -8,6 +8,8 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  'fast-check',
+  'pure-rand',
 ];
 
 const createProject = (platform) => ({
