@@ -1,6 +1,7 @@
 """Structured logging for production processes: one JSON object a line."""
 
 import logging
+import logging.config
 import traceback
 from datetime import UTC, datetime
 from typing import Any
@@ -15,7 +16,8 @@ class JsonFormatter(logging.Formatter):
             "time": datetime.fromtimestamp(record.created, UTC),
             "level": record.levelname,
             "logger": record.name,
-            "message": record.getMessage(),
+            # With an exception, gunicorn and Celery pass URLs and users' values as arguments.
+            "message": str(record.msg) if record.exc_info else record.getMessage(),
             **getattr(record, "fields", {}),
         }
         if has_request_context():
@@ -25,10 +27,19 @@ class JsonFormatter(logging.Formatter):
         return orjson.dumps(entry).decode()
 
 
+LOGGING_CONFIG: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"json": {"()": JsonFormatter}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
+    # Reroutes what gunicorn logs inside a worker. Its master process keeps its own format.
+    "loggers": {"gunicorn.error": {"handlers": [], "propagate": True}},
+    "root": {"level": "INFO", "handlers": ["stderr"]},
+}
+
+
 def configure_logging() -> None:
-    handler = logging.StreamHandler()
-    handler.setFormatter(JsonFormatter())
-    logging.basicConfig(level=logging.INFO, handlers=[handler], force=True)
+    logging.config.dictConfig(LOGGING_CONFIG)
 
 
 def _describe_exception(exception: BaseException) -> dict[str, Any]:

@@ -3,6 +3,7 @@
 import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from typing import Any, Generic, TypeVar
 
 import orjson
@@ -38,3 +39,8 @@ def decode_cursor(cursor: str, *parsers: Callable[[str], Any]) -> tuple[Any, ...
         return tuple(parse(str(value)) for parse, value in zip(parsers, values, strict=True))
     except (TypeError, ValueError) as error:
         raise ValidationFailedError(fields={"cursor": ["Not a valid cursor."]}) from error
+
+
+def parse_utc_time(text: str) -> datetime:
+    """Parse a cursor's time, replacing its offset: PostgreSQL rejects a forged large one."""
+    return datetime.fromisoformat(text).replace(tzinfo=UTC)

@@ -27,7 +27,6 @@ def init_task_queue(app: Flask) -> None:
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": 5 * REDIS_TIMEOUT_SECONDS,
         },
-        worker_hijack_root_logger=False,
         **app.config["CELERY"],
     )
     celery.set_default()

@@ -4,10 +4,12 @@ import logging
 import smtplib
 
 from celery import Task, shared_task
+from flask import current_app
 from kombu.exceptions import OperationalError as BrokerError
 
 from crumbwise.errors import ServiceUnavailableError
-from crumbwise.services import sessions, sign_in_codes
+from crumbwise.services import aggregates, sessions, sign_in_codes
+from crumbwise.services.billing.subscriptions import refresh_play_subscriptions
 from crumbwise.services.sign_in_mail import send_code_mail
 
 logger = logging.getLogger(__name__)
@@ -48,3 +50,13 @@ def _is_permanent_refusal(error: Exception) -> bool:
 def delete_expired_credentials() -> None:
     sign_in_codes.delete_expired_codes()
     sessions.delete_expired_sessions()
+
+
+@shared_task
+def refresh_aggregates() -> None:
+    aggregates.refresh_expired_aggregates()
+
+
+@shared_task
+def refresh_subscriptions() -> None:
+    refresh_play_subscriptions(current_app.extensions["receipt_verifiers"])

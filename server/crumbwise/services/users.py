@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from crumbwise.clock import get_now
 from crumbwise.extensions import db
 from crumbwise.models.user import Role, User
+from crumbwise.services.abusive_text import reject_abusive_text
 
 
 def get_or_create_user(email: str) -> User:
@@ -24,6 +25,7 @@ def record_disclaimer_acceptance(user: User, accepted_at: datetime | None) -> No
 
 def update_user(user: User, changes: dict[str, Any]) -> User:
     if "display_name" in changes:
+        reject_abusive_text(displayName=changes["display_name"])
         user.display_name = changes["display_name"]
     record_disclaimer_acceptance(user, changes.get("disclaimer_accepted_at"))
     db.session.commit()
