@@ -65,7 +65,10 @@ def _build_conditions(viewport: Viewport, filters: VenueFilters) -> Conditions:
 
 
 def _build_open_condition(conditions: Conditions) -> ColumnElement[bool]:
-    """PostgreSQL evaluates weekly hours. The others are evaluated here, and passed in by id."""
+    """PostgreSQL evaluates weekly hours. The others are evaluated here, and passed in by id.
+
+    Their number is capped, so the clusters of a very wide viewport can count too few venues.
+    """
     now = get_now()
     irregular_venues = db.session.execute(
         select(

@@ -86,7 +86,6 @@ def parse_schedule(
             coords=position and (position.lat, position.lng),
             timezone=position and ZoneInfo(position.time_zone),
             auto_country=False,
-            auto_timezone=False,
             max_interval_days=MAX_LOOKAHEAD_DAYS,
         )
     except UnknownCountryError:
