@@ -19,3 +19,7 @@ export function showToast({ message, type = 'success', action }) {
   });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast() {
+  Toast.hide();
+}

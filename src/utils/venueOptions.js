@@ -37,6 +37,13 @@ export const CUISINES = [
   'vietnamese',
 ];
 
+/** The kinds of venue correction, in display order, with their icons. */
+export const CORRECTION_ICONS = {
+  wrong_details: 'pencil-outline',
+  closed: 'store-off-outline',
+  duplicate: 'content-duplicate',
+};
+
 const CATEGORY_ICONS = {
   restaurant: 'silverware-fork-knife',
   cafe: 'coffee-outline',

@@ -131,3 +131,36 @@ export function buildList(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildMapPoint(overrides = {}) {
+  return {
+    osmId: 'node/1',
+    name: 'Harbour Café',
+    category: 'cafe',
+    cuisines: [],
+    mealTypes: [],
+    dietaryTags: [],
+    lat: 60.171,
+    lng: 24.941,
+    address: '',
+    openingHours: null,
+    phone: null,
+    website: null,
+    distanceMeters: 120,
+    ...overrides,
+  };
+}
+
+export function buildCorrection(overrides = {}) {
+  return {
+    id: randomUUID(),
+    kind: 'closed',
+    status: 'open',
+    venue: toVenueSummary(buildVenue()),
+    duplicateOf: null,
+    changes: {},
+    note: '',
+    createdAt: CREATED_AT,
+    ...overrides,
+  };
+}

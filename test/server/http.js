@@ -26,3 +26,9 @@ export function paginate(items, { cursor = 0, limit = 10 }) {
     nextCursor: end < items.length ? String(end) : null,
   };
 }
+
+export function requireModerator(request) {
+  const user = requireUser(request);
+  if (user.role !== 'moderator') throw new HttpError(403, 'forbidden');
+  return user;
+}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { i18n } from '../../src/i18n';
 
@@ -19,6 +20,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('socket.io-client', () => require('./socket').socketClientMock);
 jest.mock('zustand', () => require('./zustand').zustandMock);
 
 // The test runtime has no app manifest and no native UUID generator.
@@ -34,6 +36,8 @@ jest.mock('expo-localization', () => {
   return { getLocales, useLocales: () => getLocales() };
 });
 
+// The sheet and sortables libraries pass dependency arrays, which Reanimated warns about.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {

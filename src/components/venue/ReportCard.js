@@ -34,10 +34,18 @@ function getExclusionLabel({ status, isTooOld, isSuperseded }, t) {
  * @param {import('../../api/schema').components['schemas']['Report']} props.report
  * @param {string} [props.title] Defaults to the author's name.
  * @param {string} [props.icon]
+ * @param {boolean} [props.hideStatus] Omits the line that says why the report does not count.
  * @param {() => void} [props.onOptionsPress] Adds an options button.
  * @param {import('react').ReactNode} [props.children] Shown at the end of the card.
  */
-export function ReportCard({ report, title, icon = 'account-outline', onOptionsPress, children }) {
+export function ReportCard({
+  report,
+  title,
+  icon = 'account-outline',
+  hideStatus = false,
+  onOptionsPress,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const exclusionLabel = getExclusionLabel(report, t);
@@ -63,7 +71,7 @@ export function ReportCard({ report, title, icon = 'account-outline', onOptionsP
           />
         )}
       </View>
-      {exclusionLabel && <IconLabel {...exclusionLabel} />}
+      {exclusionLabel && !hideStatus && <IconLabel {...exclusionLabel} />}
       {report.comment ? <AppText>{report.comment}</AppText> : null}
       {report.items ? (
         <AppText variant="small" color="textMuted">

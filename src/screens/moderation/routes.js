@@ -1,1 +1,3 @@
-export const routes = [];
+import { ModerationScreen } from './ModerationScreen';
+
+export const routes = [{ name: 'ModerationQueue', component: ModerationScreen }];

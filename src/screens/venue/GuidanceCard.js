@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconTile } from '../../components/IconTile';
+import { CautionList } from '../../components/venue/CautionList';
+import { IconLabel } from '../../components/venue/IconLabel';
+import { InfoMeter } from '../../components/venue/InfoMeter';
+import { useStyles, useTheme } from '../../theme';
+import { formatRelativeDay } from '../../utils/format';
+
+import { LevelExplanationSheet } from './LevelExplanationSheet';
+
+function getContributorSummary({ contributorCount: count, lastVisitDate }, t) {
+  if (count === 0) return t('venue.noContributors');
+  return lastVisitDate
+    ? t('venue.contributorsAndLastVisit', { count, when: formatRelativeDay(lastVisitDate) })
+    : t('venue.contributors', { count });
+}
+
+export function GuidanceCard({ venue }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const tone = useTheme().guidance[venue.guidance];
+  const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <IconTile icon={tone.icon} tone={tone} />
+        <View style={styles.text}>
+          <AppText role="heading" variant="section" color={tone.color}>
+            {t(`guidance.level.${venue.guidance}`)}
+          </AppText>
+          <InfoMeter showLevel venue={venue} />
+        </View>
+      </View>
+      {venue.cautions.length > 0 && (
+        <View style={styles.cautions}>
+          <CautionList cautions={venue.cautions} />
+        </View>
+      )}
+      {venue.underReviewCount > 0 && (
+        <IconLabel
+          icon="flag-outline"
+          tone="warning"
+          label={t('venue.underReview', { count: venue.underReviewCount })}
+        />
+      )}
+      <View style={styles.footer}>
+        <AppText variant="caption" color="textMuted" style={styles.text}>
+          {getContributorSummary(venue, t)}
+        </AppText>
+        {venue.explanation && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('venue.why.title')}
+            onPress={() => setIsExplanationOpen(true)}
+            style={styles.explanationButton}
+          />
+        )}
+      </View>
+      {isExplanationOpen && (
+        <LevelExplanationSheet venue={venue} onClose={() => setIsExplanationOpen(false)} />
+      )}
+    </Card>
+  );
+}
+
+const createStyles = ({ colors, radius, sizes, spacing }) =>
+  StyleSheet.create({
+    card: { gap: spacing.ms, paddingBottom: 0 },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+    text: { flex: 1 },
+    cautions: {
+      gap: spacing.sm,
+      padding: spacing.ms,
+      borderRadius: radius.tile,
+      backgroundColor: colors.dangerTint,
+    },
+    footer: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: sizes.touchTarget,
+      borderTopWidth: 1,
+      borderTopColor: colors.divider,
+    },
+    explanationButton: { maxWidth: '55%', marginEnd: -spacing.sm },
+  });

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { IconTile } from '../../components/IconTile';
+import { PageTitle } from '../../components/PageTitle';
+import { OpenStatus } from '../../components/venue/OpenStatus';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { useStyles, useTheme } from '../../theme';
+import { getDistanceMeters } from '../../utils/coordinates';
+import { formatDistance } from '../../utils/format';
+import { openExternalUrl } from '../../utils/links';
+import { getVenueIcon, getVenueTypeLabel } from '../../utils/venueOptions';
+
+import { getDirectionsUrl, getPhoneUrl } from './venueLinks';
+
+const CUISINE_LIMIT = 3;
+
+export function VenueHeading({ venue }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const origin = useSearchOrigin();
+  const distance = origin && formatDistance(getDistanceMeters(origin, venue));
+  const links = [
+    { label: t('venue.directions'), icon: 'directions', url: getDirectionsUrl(venue) },
+    venue.phone && { label: t('venue.call'), icon: 'phone-outline', url: getPhoneUrl(venue.phone) },
+    venue.website && { label: t('venue.website'), icon: 'web', url: venue.website },
+  ].filter(Boolean);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <PageTitle overline={getVenueTypeLabel(venue, t, CUISINE_LIMIT)} title={venue.name} />
+          <AppText variant="small" color="textMuted">
+            <OpenStatus venue={venue} />
+            {[venue.address, distance].filter(Boolean).map((part) => ` · ${part}`)}
+          </AppText>
+        </View>
+        <IconTile
+          icon={getVenueIcon(venue)}
+          tone={{ color: colors.green, tint: colors.surface }}
+          size={60}
+        />
+      </View>
+      <View style={styles.links}>
+        {links.map(({ label, icon, url }) => (
+          <Chip key={icon} label={label} icon={icon} onPress={() => openExternalUrl(url)} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: spacing.ms },
+    text: { flex: 1, gap: 2 },
+    links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  });
