@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
+import { Asset } from 'expo-asset';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { i18n } from '../../src/i18n';
@@ -43,6 +44,8 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(async () => {
   setDeviceLocale('en-GB');
   setDeviceLocation();
+  // The preset's native module resolves no local URI.
+  jest.spyOn(Asset, 'loadAsync').mockResolvedValue([{ localUri: 'file:///map-page.html' }]);
   resetStores();
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');
