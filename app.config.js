@@ -1,7 +1,8 @@
+const { URL } = require('node:url');
+
 /** Returns the setting API_URL without a trailing slash. Throws unless it is an HTTPS URL. */
 function readApiUrl() {
-  const value = process.env.API_URL?.trim();
-  const url = URL.parse(value ?? '');
+  const url = URL.parse(process.env.API_URL ?? '');
   if (url?.protocol !== 'https:' || url.username || url.search || url.hash) {
     throw new Error(
       'API_URL must be an https:// URL with no credentials, query or fragment, such as ' +
@@ -12,4 +13,4 @@ function readApiUrl() {
 }
 
 // Completes app.json for a release build.
-module.exports = ({ config }) => ({ ...config, extra: { apiUrl: readApiUrl() } });
+module.exports = ({ config }) => ({ ...config, extra: { ...config.extra, apiUrl: readApiUrl() } });

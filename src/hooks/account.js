@@ -4,6 +4,7 @@ import { requestCode, revokeToken, verifyCode } from '../api/auth';
 import { deleteMe, fetchMe, updateMe } from '../api/me';
 import { eraseAccountData } from '../offline/accountSync';
 import { useServices } from '../services/ServicesContext';
+import { eraseDeviceHistory } from '../stores/deviceStores';
 import { clearSession, getUserId, saveSession, saveUser, useSessionStore } from '../stores/session';
 
 /** @returns {import('../api/me').User | null} */
@@ -64,6 +65,7 @@ export function useDeleteAccount() {
       await deleteMe({ deleteReports });
       await clearSession(tokenStorage);
       await eraseAccountData(userId);
+      await eraseDeviceHistory();
     },
   });
 }

@@ -2,22 +2,10 @@ import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
-import { useAssistantStore } from '../stores/assistant';
-import { useFiltersStore } from '../stores/filters';
-import { useLocationStore } from '../stores/location';
-import { useRecentSearchesStore } from '../stores/recentSearches';
-import { useSettingsStore } from '../stores/settings';
+import { rehydrateDeviceStores } from '../stores/deviceStores';
 import { FONT_ASSETS } from '../theme/fonts';
 
 import { useApplyLanguage } from './useLanguage';
-
-const PERSISTED_STORES = [
-  useAssistantStore,
-  useFiltersStore,
-  useLocationStore,
-  useRecentSearchesStore,
-  useSettingsStore,
-];
 
 /** Loads the fonts, the persisted stores and the language. Returns true once the app can render. */
 export function useStartup() {
@@ -31,9 +19,7 @@ export function useStartup() {
     .join();
 
   useEffect(() => {
-    Promise.all(PERSISTED_STORES.map((store) => store.persist.rehydrate())).finally(() =>
-      setAreStoresLoaded(true),
-    );
+    rehydrateDeviceStores().finally(() => setAreStoresLoaded(true));
   }, []);
 
   useEffect(() => {

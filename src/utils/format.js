@@ -18,8 +18,10 @@ function getLocaleTag() {
 
 // Constructing an Intl formatter on Hermes is too slow to repeat for each list row.
 function getFormatter(Formatter, options) {
-  const key = JSON.stringify([i18n.language, options]);
-  if (!formatters.has(key)) formatters.set(key, new Formatter(getLocaleTag(), options));
+  const localeTag = getLocaleTag();
+  // A DateTimeFormat keeps the time zone that the device had when it was constructed.
+  const key = JSON.stringify([localeTag, new Date().getTimezoneOffset(), options]);
+  if (!formatters.has(key)) formatters.set(key, new Formatter(localeTag, options));
   return formatters.get(key);
 }
 
@@ -39,8 +41,7 @@ export function formatDate(value, options = { day: 'numeric', month: 'short', ye
 /** Formats a wall-clock time given as HH:MM, with no time zone conversion. */
 export function formatClockTime(clockTime) {
   const [hours, minutes] = clockTime.split(':').map(Number);
-  const options = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' };
-  return formatDate(Date.UTC(2000, 0, 1, hours, minutes), options);
+  return formatDate(Date.UTC(2000, 0, 1, hours, minutes), { timeStyle: 'short', timeZone: 'UTC' });
 }
 
 /** Returns "today", "yesterday", "4 days ago", "3 months ago" or "2 years ago". */
@@ -58,7 +59,7 @@ export function formatRelativeDay(value) {
 export function formatTimestamp(value) {
   return i18n.t('common.timestamp', {
     day: countDaysSince(value) <= 1 ? formatRelativeDay(value) : formatDate(value),
-    time: formatDate(value, { hour: 'numeric', minute: '2-digit' }),
+    time: formatDate(value, { timeStyle: 'short' }),
   });
 }
 

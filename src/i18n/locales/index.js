@@ -1,4 +1,2 @@
-import { en } from './en';
-
-/** Translations by language code. A language without an entry falls back to English. */
-export const TRANSLATIONS = { en };
+// One export per language code. Each directory holds the same index.js and JSON file names.
+export * as en from './en';

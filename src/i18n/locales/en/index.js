@@ -1,31 +1,14 @@
-import ask from './ask.json';
-import auth from './auth.json';
-import common from './common.json';
-import contribute from './contribute.json';
-import discover from './discover.json';
-import errors from './errors.json';
-import guidance from './guidance.json';
-import moderation from './moderation.json';
-import onboarding from './onboarding.json';
-import profile from './profile.json';
-import queue from './queue.json';
-import saved from './saved.json';
-import supporter from './supporter.json';
-import venue from './venue.json';
-
-export const en = {
-  ask,
-  auth,
-  common,
-  contribute,
-  discover,
-  errors,
-  guidance,
-  moderation,
-  onboarding,
-  profile,
-  queue,
-  saved,
-  supporter,
-  venue,
-};
+export { default as ask } from './ask.json';
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as contribute } from './contribute.json';
+export { default as discover } from './discover.json';
+export { default as errors } from './errors.json';
+export { default as guidance } from './guidance.json';
+export { default as moderation } from './moderation.json';
+export { default as onboarding } from './onboarding.json';
+export { default as profile } from './profile.json';
+export { default as queue } from './queue.json';
+export { default as saved } from './saved.json';
+export { default as supporter } from './supporter.json';
+export { default as venue } from './venue.json';
