@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from crumbwise.models.venue import Venue
-from crumbwise.services.aggregates import get_statistics, refresh_if_expired
+from crumbwise.services.aggregates import get_statistics
 from crumbwise.services.phrases import (
     DEFAULT_LANGUAGE,
     PHRASES,
@@ -16,7 +16,7 @@ from crumbwise.services.phrases import (
     Topic,
     get_country_language,
 )
-from crumbwise.services.venue_lookup import get_venue
+from crumbwise.services.venue_details import get_current_venue
 
 
 class DraftFormat(StrEnum):
@@ -59,9 +59,7 @@ def create_draft(
     custom_text: str,
 ) -> Draft:
     """Draft in `language`, which defaults to that of the venue's country."""
-    venue = get_venue(venue_id) if venue_id else None
-    if venue:
-        refresh_if_expired(venue)
+    venue = get_current_venue(venue_id) if venue_id else None
     language = language or (get_country_language(venue.country_code) if venue else DEFAULT_LANGUAGE)
     questions = [
         Question(

@@ -26,6 +26,7 @@ export function DraftCard({ questions, format, language, isCheckingReports, onLa
           </AppText>
           {isCheckingReports && (
             <ActivityIndicator
+              accessible
               role="progressbar"
               aria-label={t('ask.checkingReports')}
               color={colors.green}
