@@ -34,7 +34,7 @@ export function CodeForm({ email, onSignedIn, onChangeEmail }) {
       return;
     }
     verifyCode.mutate(
-      { email, code: submittedCode, disclaimerAcceptedAt },
+      { email, code: submittedCode, disclaimerAcceptedAt: disclaimerAcceptedAt ?? undefined },
       {
         onSuccess: onSignedIn,
         onError: (error) => {
