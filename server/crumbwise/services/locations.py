@@ -13,7 +13,15 @@ def get_time_zone(lat: float, lng: float) -> str:
 
 def get_country_code(lat: float, lng: float) -> str | None:
     """Return the ISO 3166-1 alpha-2 code of the time zone's country, or None on the open sea."""
-    return _load_country_codes_by_time_zone().get(get_time_zone(lat, lng))
+    time_zone = get_time_zone(lat, lng)
+    if time_zone == "Asia/Bangkok" and _is_northeast_of_thailand(lat, lng):
+        return "VN"
+    return _load_country_codes_by_time_zone().get(time_zone)
+
+
+def _is_northeast_of_thailand(lat: float, lng: float) -> bool:
+    """Northern Vietnam shares Thailand's zone. Laos lies between them, and holds this boundary."""
+    return (lat > 18.6 and lng > 102) or (lat > 16.5 and lng > 105)
 
 
 @cache

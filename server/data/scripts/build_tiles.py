@@ -75,7 +75,7 @@ def build_tiles(profile_directory: Path, output_path: Path) -> None:
 
 def build_world_tiles(work_directory: Path, output_path: Path) -> None:
     geopackage_path = work_directory / "world.gpkg"
-    layer_options = {}
+    layer_options: dict[str, dict[str, str | int]] = {}
 
     def add_layer(name: str, min_zoom: int, max_zoom: int, *source: str | Path) -> None:
         table_name = f"{name}_{min_zoom}_{max_zoom}_{len(layer_options)}"

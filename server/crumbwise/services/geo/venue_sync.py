@@ -1,0 +1,97 @@
+"""Creates and updates venues from their map points."""
+
+from collections import Counter
+from collections.abc import Sequence
+from enum import StrEnum
+
+from sqlalchemy import func, select
+from tqdm import tqdm
+
+from crumbwise.extensions import db
+from crumbwise.models.map_point import MapPoint
+from crumbwise.models.venue import Venue
+from crumbwise.services.geo.bulk_load import analyze_table
+from crumbwise.services.venue_creation import CREATION_LOCK_NAME, find_duplicates
+from crumbwise.services.venue_editing import set_venue_fields
+
+# Each batch is one transaction, for which a diner who adds a venue has to wait.
+BATCH_SIZE = 50
+IMPORTED_FIELD_NAMES = (
+    "name",
+    "category",
+    "cuisines",
+    "meal_types",
+    "dietary_tags",
+    "lat",
+    "lng",
+    "address",
+    "opening_hours",
+    "phone",
+    "website",
+)
+
+
+class SyncOutcome(StrEnum):
+    CREATED = "created"
+    UPDATED = "updated"
+    UNCHANGED = "unchanged"
+    DUPLICATE = "not created: a venue with a similar name is within 50 m"
+
+
+def sync_venues(osm_ids: Sequence[str]) -> Counter[SyncOutcome]:
+    """Update the venue of each map point in `osm_ids`, or create it if there is none."""
+    outcome_counts: Counter[SyncOutcome] = Counter()
+    with tqdm(desc="Venues", total=len(osm_ids), unit=" venues") as progress:
+        for start in range(0, len(osm_ids), BATCH_SIZE):
+            outcomes = _sync_batch(osm_ids[start : start + BATCH_SIZE])
+            outcome_counts.update(outcomes)
+            progress.update(len(outcomes))
+    analyze_table(Venue.__tablename__)
+    db.session.commit()
+    return outcome_counts
+
+
+def _sync_batch(osm_ids: Sequence[str]) -> list[SyncOutcome]:
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(CREATION_LOCK_NAME))))
+    venues = db.session.scalars(
+        select(Venue)
+        .where(Venue.osm_id.in_(osm_ids))
+        .order_by(Venue.id)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+    venues_by_osm_id = {venue.osm_id: venue for venue in venues}
+    points = db.session.scalars(
+        select(MapPoint)
+        .where(MapPoint.osm_id.in_(osm_ids))
+        .order_by(MapPoint.osm_id)
+        .execution_options(populate_existing=True)
+    )
+    outcomes = [
+        _update_venue(venues_by_osm_id[point.osm_id], point)
+        if point.osm_id in venues_by_osm_id
+        else _create_venue(point)
+        for point in points.all()
+    ]
+    db.session.commit()
+    return outcomes
+
+
+def _update_venue(venue: Venue, point: MapPoint) -> SyncOutcome:
+    changes = {
+        name: getattr(point, name)
+        for name in IMPORTED_FIELD_NAMES
+        if name not in venue.edited_fields and getattr(point, name) != getattr(venue, name)
+    }
+    set_venue_fields(venue, changes)
+    return SyncOutcome.UPDATED if changes else SyncOutcome.UNCHANGED
+
+
+def _create_venue(point: MapPoint) -> SyncOutcome:
+    if find_duplicates(point.name, point.lat, point.lng):
+        return SyncOutcome.DUPLICATE
+    venue = Venue(osm_id=point.osm_id, is_imported=True)
+    set_venue_fields(venue, {name: getattr(point, name) for name in IMPORTED_FIELD_NAMES})
+    db.session.add(venue)
+    db.session.flush()
+    return SyncOutcome.CREATED
