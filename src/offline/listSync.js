@@ -34,7 +34,7 @@ function restrictToFreeTier(lists, confirmedLists) {
 }
 
 /** Replays `operations` on `base`, and again on the server's state after each conflict. */
-async function pushOperations(base, operations, token) {
+async function pushOperations(base, operations, requestOptions) {
   let state = base;
   let isFreeTier = false;
 
@@ -48,7 +48,7 @@ async function pushOperations(base, operations, token) {
       .filter((listId) => !items.some(({ id }) => id === listId));
 
     try {
-      const response = await replaceLists({ baseRevision: state.revision, items }, token);
+      const response = await replaceLists({ baseRevision: state.revision, items }, requestOptions);
       return { ...toState(response), deferredListIds };
     } catch (error) {
       if (error.code === 'stale_revision' && conflictCount < MAX_CONFLICT_RETRIES) {
@@ -63,17 +63,23 @@ async function pushOperations(base, operations, token) {
   }
 }
 
-async function exchangeWithServer({ revision, confirmedLists, operations }, token) {
-  if (operations.length === 0) return { ...toState(await fetchLists(token)), deferredListIds: [] };
+async function exchangeWithServer({ revision, confirmedLists, operations }, requestOptions) {
+  if (operations.length === 0)
+    return { ...toState(await fetchLists(requestOptions)), deferredListIds: [] };
 
   const base =
-    revision === null ? toState(await fetchLists(token)) : { revision, lists: confirmedLists };
-  return pushOperations(base, operations, token);
+    revision === null
+      ? toState(await fetchLists(requestOptions))
+      : { revision, lists: confirmedLists };
+  return pushOperations(base, operations, requestOptions);
 }
 
 async function syncLists({ userId, token }, signal) {
   const document = await listsStore.read(userId);
-  const { revision, lists, deferredListIds } = await exchangeWithServer(document, token);
+  const { revision, lists, deferredListIds } = await exchangeWithServer(document, {
+    token,
+    signal,
+  });
   // The next worker for this account replays the same operations and confirms them itself.
   if (signal.aborted) return;
 

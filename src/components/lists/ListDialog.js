@@ -51,7 +51,7 @@ export function ListDialog({ list, venueId, onClose }) {
           loading: isSubmitting,
           onPress: submit,
         },
-        { label: t('common.cancel'), variant: 'text', onPress: onClose },
+        { label: t('common.cancel'), variant: 'outline', onPress: onClose },
       ]}
     >
       <Controller

@@ -1,36 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { discardSubmission, useSubmissions } from '../../hooks/submissions';
-import { showErrorToast } from '../../utils/errors';
 
+/** It closes with the submission's card when the submission is removed. */
 export function DiscardDialog({ submission: { key, venueName: name }, onClose }) {
   const { t } = useTranslation();
+  const discard = useMutation({ mutationFn: discardSubmission });
   const reportCount = useSubmissions().filter(
     ({ queuedVenueKey }) => queuedVenueKey === key,
   ).length;
 
-  function discard() {
-    onClose();
-    discardSubmission(key).catch(showErrorToast);
-  }
-
   return (
-    <Dialog
-      visible
-      onClose={onClose}
+    <ConfirmDialog
       icon="trash-can-outline"
-      tone="danger"
       title={t('queue.discard.title')}
       message={
         reportCount > 0
           ? t('queue.discard.withReports', { name, count: reportCount })
           : t('queue.discard.message', { name })
       }
-      actions={[
-        { label: t('queue.discard.action'), variant: 'danger', onPress: discard },
-        { label: t('queue.discard.keep'), variant: 'text', onPress: onClose },
-      ]}
+      confirmLabel={t('queue.discard.confirm')}
+      mutation={discard}
+      onConfirm={() => discard.mutate(key)}
+      onClose={onClose}
     />
   );
 }

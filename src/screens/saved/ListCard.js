@@ -83,7 +83,9 @@ export function ListCard({ list, index, listCount, venuesById, onMove, onPress }
       </Touchable>
       {listCount > 1 && (
         <Sortable.Handle style={styles.handle}>
-          <Icon name="drag-horizontal-variant" color="textMuted" />
+          <View testID={`drag-handle-${list.id}`}>
+            <Icon name="drag-horizontal-variant" color="textMuted" />
+          </View>
         </Sortable.Handle>
       )}
     </Card>

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ListDialog } from '../../components/lists/ListDialog';
 import { deleteList, useList } from '../../hooks/lists';
-import { showErrorToast } from '../../utils/errors';
 
 import { ListVenues } from './ListVenues';
 import { MissingListScreen } from './MissingListScreen';
@@ -18,15 +18,11 @@ export function ListDetailScreen({ route }) {
   const navigation = useNavigation();
   const list = useList(route.params.listId);
   const [openDialog, setOpenDialog] = useState(null);
-  if (!list) return <MissingListScreen />;
+  const deletion = useMutation({ mutationFn: deleteList, onSuccess: () => navigation.goBack() });
+  // A list that is deleted here disappears just before its screen closes.
+  if (!list) return deletion.isIdle ? <MissingListScreen /> : <Screen />;
 
   const closeDialog = () => setOpenDialog(null);
-
-  function confirmDelete() {
-    closeDialog();
-    navigation.goBack();
-    deleteList(list.id).catch(showErrorToast);
-  }
 
   const actions = list.kind === 'custom' && (
     <>
@@ -47,18 +43,17 @@ export function ListDetailScreen({ route }) {
     <Screen scroll={false} header={<ScreenHeader actions={actions} />}>
       <ListVenues list={list} />
       {openDialog === 'edit' && <ListDialog list={list} onClose={closeDialog} />}
-      <Dialog
-        visible={openDialog === 'delete'}
-        onClose={closeDialog}
-        icon="trash-can-outline"
-        tone="danger"
-        title={t('saved.list.deleteTitle', { name: list.name })}
-        message={t('saved.list.deleteMessage')}
-        actions={[
-          { label: t('saved.list.confirmDelete'), variant: 'danger', onPress: confirmDelete },
-          { label: t('common.cancel'), variant: 'text', onPress: closeDialog },
-        ]}
-      />
+      {openDialog === 'delete' && (
+        <ConfirmDialog
+          icon="trash-can-outline"
+          title={t('saved.list.deleteTitle', { name: list.name })}
+          message={t('saved.list.deleteMessage')}
+          confirmLabel={t('saved.list.confirmDelete')}
+          mutation={deletion}
+          onConfirm={() => deletion.mutate(list.id)}
+          onClose={closeDialog}
+        />
+      )}
     </Screen>
   );
 }
