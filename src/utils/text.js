@@ -2,3 +2,8 @@
 export function countCodePoints(text) {
   return [...text].length;
 }
+
+/** Replaces spaces with no-break spaces, so that a number stays on the line of its unit. */
+export function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -60,7 +60,7 @@ const CUISINE_ICONS = new Map([
   ['chinese', 'noodles'],
   ['ice_cream', 'ice-cream'],
   ['indian', 'bowl-mix-outline'],
-  ['italian', 'pasta'],
+
   ['japanese', 'rice'],
   ['korean', 'rice'],
   ['mexican', 'taco'],

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../theme';
+import { preventWrapping } from '../../utils/text';
 import { AppText } from '../AppText';
 
 const BAR_HEIGHTS = [6, 9, 12];
@@ -18,7 +19,7 @@ export function InfoMeter({ venue: { infoLevel, reportCount }, showLevel = false
   const styles = useStyles(createStyles);
   const countLabel =
     reportCount > 0 ? t('guidance.reportCount', { count: reportCount }) : t('guidance.noReports');
-  const fullLabel = `${t(`guidance.infoLevel.${infoLevel}`)} · ${countLabel}`;
+  const fullLabel = `${t(`guidance.infoLevel.${infoLevel}`)} · ${preventWrapping(countLabel)}`;
   return (
     <View accessible aria-label={fullLabel} style={styles.row}>
       <View style={styles.bars}>

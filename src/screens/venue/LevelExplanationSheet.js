@@ -25,7 +25,7 @@ export function LevelExplanationSheet({ venue, onClose }) {
       {getLevelReasons(venue, t).map(({ icon, tone = 'brown', text }) => (
         <View key={text} style={styles.reason}>
           <IconTile round icon={icon} tone={tone} size={32} />
-          <AppText style={styles.text}>{text}</AppText>
+          <AppText style={styles.reasonText}>{text}</AppText>
         </View>
       ))}
       <View style={styles.scale}>
@@ -44,7 +44,7 @@ export function LevelExplanationSheet({ venue, onClose }) {
             <AppText variant="chip" color={guidance[level].color} style={styles.text}>
               {t(`guidance.level.${level}`)}
             </AppText>
-            <AppText variant="small" align="end" style={styles.text}>
+            <AppText variant="small" align="end" style={styles.threshold}>
               {t(`venue.why.threshold.${level}`)}
             </AppText>
           </View>
@@ -56,8 +56,10 @@ export function LevelExplanationSheet({ venue, onClose }) {
 
 const createStyles = ({ colors, radius, spacing }) =>
   StyleSheet.create({
-    reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+    reason: { flexDirection: 'row', gap: spacing.ms },
+    reasonText: { flex: 1, paddingTop: spacing.xs },
     text: { flex: 1 },
+    threshold: { maxWidth: '45%' },
     scale: { padding: spacing.sm, borderRadius: radius.card, backgroundColor: colors.background },
     scaleTitle: { padding: spacing.sm },
     level: {

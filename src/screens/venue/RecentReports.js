@@ -71,6 +71,7 @@ export function RecentReports({ venue, query: { data: reports, error, refetch },
             size="small"
             label={t('venue.reports.seeAll')}
             onPress={onSeeAll}
+            style={styles.seeAll}
           />
         )}
       </View>
@@ -89,4 +90,5 @@ const createStyles = ({ sizes, spacing }) =>
       marginBottom: -spacing.sm,
     },
     title: { flex: 1 },
+    seeAll: { marginEnd: -spacing.sm },
   });

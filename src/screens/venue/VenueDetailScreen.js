@@ -30,6 +30,9 @@ import { VenueHeading } from './VenueHeading';
 import { VenueNotices } from './VenueNotices';
 import { VenueSkeleton } from './VenueSkeleton';
 
+// The scroll offset at which the venue's name has passed under the header.
+const TITLE_SCROLL_OFFSET = 64;
+
 export function VenueDetailScreen({ navigation, route }) {
   const { venueId } = route.params;
   const { t } = useTranslation();
@@ -39,6 +42,7 @@ export function VenueDetailScreen({ navigation, route }) {
   const reportsQuery = useVenueReports(venueId);
   const { data: venue, error } = venueQuery;
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isTitleScrolledAway, setIsTitleScrolledAway] = useState(false);
   useMarkVenueSeen(venue);
   useLiveVenueUpdates(venue?.id);
 
@@ -101,9 +105,15 @@ export function VenueDetailScreen({ navigation, route }) {
     <View style={styles.background}>
       {venue && <GuidanceBackdrop level={venue.guidance} />}
       <Screen
-        header={<ScreenHeader actions={actions} />}
+        header={
+          <ScreenHeader title={isTitleScrolledAway ? venue?.name : undefined} actions={actions} />
+        }
         footer={<VenueFooter venue={venue} />}
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshVenue} />}
+        onScroll={({ nativeEvent }) =>
+          setIsTitleScrolledAway(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+        }
+        scrollEventThrottle={100}
         style={styles.screen}
       >
         {venue ? renderVenue() : renderPlaceholder()}

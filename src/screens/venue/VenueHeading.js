@@ -11,6 +11,7 @@ import { useStyles, useTheme } from '../../theme';
 import { getDistanceMeters } from '../../utils/coordinates';
 import { formatDistance } from '../../utils/format';
 import { openExternalUrl } from '../../utils/links';
+import { preventWrapping } from '../../utils/text';
 import { getVenueIcon, getVenueTypeLabel } from '../../utils/venueOptions';
 
 import { getDirectionsUrl, getPhoneUrl } from './venueLinks';
@@ -22,7 +23,7 @@ export function VenueHeading({ venue }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const origin = useSearchOrigin();
-  const distance = origin && formatDistance(getDistanceMeters(origin, venue));
+  const distance = origin && preventWrapping(formatDistance(getDistanceMeters(origin, venue)));
   const links = [
     { label: t('venue.directions'), icon: 'directions', url: getDirectionsUrl(venue) },
     venue.phone && { label: t('venue.call'), icon: 'phone-outline', url: getPhoneUrl(venue.phone) },
