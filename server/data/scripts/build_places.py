@@ -8,13 +8,12 @@ from pathlib import Path
 from crumbwise.config import DATA_DIRECTORY
 from crumbwise.services.bundled_data import PLACES_FILE_NAME
 from crumbwise.services.geo.gazetteer import PlaceRow
-from crumbwise.services.geo.postal_dump import create_town_key
 from crumbwise.services.geo.search_terms import COUNTRY_NAMES_PATH, create_search_key
 from data.scripts.geonames import (
     GeonamesPlace,
-    read_current_admin1_codes,
     read_geonames_places,
     read_region_names,
+    update_admin1_codes,
 )
 from data.scripts.json_lines import write_json_lines
 from data.scripts.sources import download_natural_earth, require_tools, run_tool
@@ -29,13 +28,8 @@ COUNTRY_NAME_COLUMNS = [
 
 def build_places() -> None:
     region_names = read_region_names("admin1")
-    current_codes = read_current_admin1_codes()
-    rows = []
-    for place in read_geonames_places():
-        admin1_code = place.admin1_code
-        if f"{place.country_code}.{admin1_code}" not in region_names:
-            admin1_code = current_codes.get(create_town_key(place.name, place.lat, place.lng), "")
-        rows.append(build_place_row(place._replace(admin1_code=admin1_code), region_names))
+    places = update_admin1_codes(read_geonames_places())
+    rows = [build_place_row(place, region_names) for place in places]
     write_json_lines(DATA_DIRECTORY / PLACES_FILE_NAME, rows)
 
 
