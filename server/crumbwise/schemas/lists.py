@@ -35,7 +35,10 @@ class ListSchema(ResponseSchema):
     kind = fields.Enum(ListKind, by_value=fields.String)
     icon = fields.String(allow_none=True)
     order = fields.Integer()
-    venue_ids = fields.List(fields.UUID())
+    # The JSON provider writes the UUIDs several times faster than a `List` field dumps them.
+    venue_ids = fields.Raw(
+        metadata={"type": "array", "items": {"type": "string", "format": "uuid"}}
+    )
     updated_at = fields.AwareDateTime()
 
 

@@ -2,7 +2,6 @@
 
 import uuid
 from collections.abc import Mapping
-from datetime import datetime
 from typing import Any
 
 from sqlalchemy import ColumnElement, select, tuple_, update
@@ -14,7 +13,7 @@ from crumbwise.extensions import db
 from crumbwise.models.correction import Correction, CorrectionKind, CorrectionStatus
 from crumbwise.models.user import User
 from crumbwise.models.venue import Venue
-from crumbwise.pagination import Page, build_page, decode_cursor
+from crumbwise.pagination import Page, build_page, decode_cursor, parse_utc_time
 from crumbwise.services.abusive_text import reject_abusive_text
 from crumbwise.services.live_updates import publish_venue_change
 from crumbwise.services.reports import VenueClosedError
@@ -80,7 +79,7 @@ def list_open_corrections(limit: int, cursor: str | None) -> Page[Correction]:
         .limit(limit + 1)
     )
     if cursor:
-        sort_key = decode_cursor(cursor, datetime.fromisoformat, uuid.UUID)
+        sort_key = decode_cursor(cursor, parse_utc_time, uuid.UUID)
         statement = statement.where(tuple_(*sort_columns) > sort_key)
     corrections = db.session.scalars(statement).all()
     return build_page(corrections, limit, lambda correction: (correction.created_at, correction.id))

@@ -5,8 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import func, select
 
 from crumbwise.clock import get_now
 from crumbwise.errors import ApiError, ValidationFailedError
@@ -56,7 +55,7 @@ class Lists:
 def get_lists(user: User) -> Lists:
     """Return the lists, in which a merged venue appears under the surviving venue's id."""
     rows = _select_lists(user)
-    surviving_ids = _get_surviving_ids({venue_id for row in rows for venue_id in row.venue_ids})
+    surviving_ids = _get_surviving_ids(user)
     items = [
         ListItem(
             id=row.id,
@@ -116,12 +115,12 @@ def _select_lists(user: User) -> Sequence[SavedList]:
     ]
 
 
-def _get_surviving_ids(venue_ids: set[uuid.UUID]) -> dict[uuid.UUID, uuid.UUID]:
-    """Return the surviving venue's id for each of `venue_ids` that was merged."""
+def _get_surviving_ids(user: User) -> dict[uuid.UUID, uuid.UUID]:
+    """Return the surviving venue's id for each merged venue in the user's lists."""
+    saved_ids = select(func.unnest(SavedList.venue_ids)).where(SavedList.user_id == user.id)
     rows = db.session.execute(
         select(Venue.id, Venue.merged_into_id).where(
-            Venue.id == any_(literal(list(venue_ids), ARRAY(Uuid))),
-            Venue.merged_into_id.is_not(None),
+            Venue.id.in_(saved_ids), Venue.merged_into_id.is_not(None)
         )
     )
     return {row.id: row.merged_into_id for row in rows}

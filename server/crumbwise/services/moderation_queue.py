@@ -16,7 +16,7 @@ from crumbwise.models.moderation_action import ModerationAction
 from crumbwise.models.report import Report
 from crumbwise.models.user import User
 from crumbwise.models.venue import Venue
-from crumbwise.pagination import Page, build_page, decode_cursor
+from crumbwise.pagination import Page, build_page, decode_cursor, parse_utc_time
 from crumbwise.services.text import normalize_text
 
 # False sorts first. While such a report is out of view, its venue shows no reaction caution.
@@ -50,9 +50,7 @@ def list_queue(
     if query:
         statement = statement.where(_match_text(query))
     if cursor:
-        sort_key = decode_cursor(
-            cursor, lambda text: text == "True", datetime.fromisoformat, uuid.UUID
-        )
+        sort_key = decode_cursor(cursor, lambda text: text == "True", parse_utc_time, uuid.UUID)
         statement = statement.where(tuple_(*SORT_COLUMNS) > sort_key)
     page = build_page(db.session.scalars(statement).all(), limit, _get_sort_key)
     return Page(_build_entries(page.items), page.next_cursor)
