@@ -5,3 +5,5 @@ worker_class = "gevent"
 preload_app = False
 # Gunicorn's access log holds query strings, and so coordinates. The application writes its own.
 accesslog = None
+# Nothing uses the control socket, and two instances would contend for its one path.
+control_socket_disable = True

@@ -32,10 +32,10 @@ def update_user(user: User, changes: dict[str, Any]) -> User:
     return user
 
 
-def set_role(email: str, role: Role) -> None:
-    """Set the role of the account with address `email`. Raise LookupError if there is none."""
-    user = db.session.scalar(select(User).where(User.email == email))
-    if user is None:
-        raise LookupError(f"No account has the address {email}. Its owner must sign in first.")
+def find_user(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == email))
+
+
+def set_role(user: User, role: Role) -> None:
     user.role = role
     db.session.commit()

@@ -69,3 +69,11 @@ def test_set_role_names_an_unknown_address(app):
 
     assert result.exit_code == 1
     assert "No account has the address x@example.org" in result.output
+
+
+def test_the_delete_command_ends_the_account(app, client):
+    headers = create_auth_headers(create_user(email="ana@example.org"))
+
+    app.test_cli_runner().invoke(args=["users", "delete", "ana@example.org", "--yes"])
+
+    assert client.get("/me", headers=headers).status_code == 401
