@@ -28,6 +28,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lang={language}
       accessibilityLanguage={language}
       style={[
         typography[variant],

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles, useTheme } from '../theme';
@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
+
+// In a shorter window the icon would push the actions out of view.
+const MIN_HEIGHT_FOR_ICON = 640;
 
 /**
  * @param {object} props
@@ -22,6 +25,7 @@ export function Dialog({ visible, onClose, title, message, icon, tone, actions =
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isIconVisible = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   if (!visible) return null;
 
   const margins = { marginTop: insets.top + spacing.md, marginBottom: insets.bottom + spacing.md };
@@ -34,7 +38,9 @@ export function Dialog({ visible, onClose, title, message, icon, tone, actions =
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          {icon && <IconTile round icon={icon} tone={tone} size={56} style={styles.icon} />}
+          {icon && isIconVisible && (
+            <IconTile round icon={icon} tone={tone} size={56} style={styles.icon} />
+          )}
           <AppText role="heading" variant="section" align="center">
             {title}
           </AppText>

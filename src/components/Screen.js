@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { use, useImperativeHandle, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRevealFocusedInput } from '../hooks/useRevealFocusedInput';
 import { useTabBarInset } from '../hooks/useTabBarInset';
 import { useStyles, useTheme } from '../theme';
 
@@ -30,6 +31,9 @@ export function Screen({
   const tabBarInset = useTabBarInset();
   const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTabScreen ? tabBarInset : insets.bottom + spacing.md;
+  const scrollViewRef = useRef(null);
+  useImperativeHandle(scrollRef, () => scrollViewRef.current);
+  useRevealFocusedInput(scrollViewRef);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }, style]}>
@@ -37,7 +41,7 @@ export function Screen({
         {header}
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,

@@ -34,6 +34,6 @@ export function OnboardingCard({ illustration, title, titleAccent, message, chil
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     card: { flexGrow: 1, gap: spacing.md },
-    centered: { justifyContent: 'space-evenly' },
+    centered: { justifyContent: 'center' },
     text: { gap: spacing.ms, paddingHorizontal: spacing.sm },
   });

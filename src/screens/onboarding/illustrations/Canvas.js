@@ -1,28 +1,32 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 /** The width and height of the coordinate system that every illustration is drawn in. */
 export const CANVAS_SIZE = 320;
 
-const MAX_WIDTH_RATIO = 0.85;
-const MAX_HEIGHT_RATIO = 0.39;
+const MIN_SCALE = 0.3;
 
-/**
- * Scales a decorative illustration to the window.
- * @param {{heightRatio?: number}} props The largest share of the window's height that it may take.
- */
-export function Canvas({ heightRatio = MAX_HEIGHT_RATIO, children }) {
-  const { width, height } = useWindowDimensions();
-  const size = Math.min(CANVAS_SIZE, width * MAX_WIDTH_RATIO, height * heightRatio);
+/** Scales a decorative illustration to the space that the text leaves, or omits it if none is left. */
+export function Canvas({ children }) {
+  const [scale, setScale] = useState(0);
+  const handleLayout = ({ nativeEvent: { layout } }) =>
+    setScale(Math.min(layout.width, layout.height, CANVAS_SIZE) / CANVAS_SIZE);
+
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      <View style={[styles.canvas, { transform: [{ scale: size / CANVAS_SIZE }] }]}>
-        {children}
-      </View>
+    <View aria-hidden onLayout={handleLayout} style={styles.frame}>
+      {scale >= MIN_SCALE && (
+        <View style={[styles.canvas, { transform: [{ scale }] }]}>{children}</View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-  canvas: { width: CANVAS_SIZE, height: CANVAS_SIZE },
+  frame: {
+    flexGrow: 1,
+    maxHeight: CANVAS_SIZE + 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  canvas: { position: 'absolute', width: CANVAS_SIZE, height: CANVAS_SIZE },
 });

@@ -10,15 +10,14 @@ import { useStyles, useTheme } from '../../../theme';
 import { Canvas, CANVAS_SIZE } from './Canvas';
 
 const CENTER = { cx: CANVAS_SIZE / 2, cy: CANVAS_SIZE / 2 };
-const HEIGHT_RATIO = 0.32;
 const FORK = 'M44 112v30a11 11 0 0 0 22 0v-30M55 112v104';
 const KNIFE = 'M270 216V112c-12 10-17 30-17 58h17';
-const LEAF = 'M0 0c-15-12-15-32 0-48 15 16 15 36 0 48Z';
-const LEAF_ANGLES = [0, 72, 144, 216, 288];
+const LEAF = 'M0-6c-28-6-28-42 0-44 28 2 28 38 0 44Z';
+const LEAF_ANGLES = [0, 58, 124, 180, 238, 302];
 const TOMATOES = [
-  [184, 130],
-  [124, 172],
-  [184, 190],
+  [160, 122],
+  [126, 178],
+  [193, 180],
 ];
 
 /** A place setting under a diner's question and the kitchen's answer. */
@@ -27,17 +26,19 @@ export function DisclaimerIllustration() {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   return (
-    <Canvas heightRatio={HEIGHT_RATIO}>
+    <Canvas>
       <Svg width={CANVAS_SIZE} height={CANVAS_SIZE}>
         <Circle {...CENTER} r={CANVAS_SIZE / 2} fill={colors.brownTint} />
         <Circle {...CENTER} r={80} fill={colors.surface} stroke={colors.chipBorder} />
         <Circle {...CENTER} r={60} fill={colors.greenTint} stroke={colors.divider} />
         {LEAF_ANGLES.map((angle) => (
           <G key={angle} transform={`translate(${CENTER.cx} ${CENTER.cy}) rotate(${angle - 32})`}>
-            <Path d={LEAF} fill={colors.primary} />
-            <Path d="M0-4v-28" stroke={colors.greenTint} strokeWidth={2} strokeLinecap="round" />
+            <Path d={LEAF} fill={colors.primary} stroke={colors.greenTint} strokeWidth={2} />
+            <Path d="M0-18v-20" stroke={colors.greenTint} strokeWidth={2} strokeLinecap="round" />
           </G>
         ))}
+        <Circle {...CENTER} r={20} fill={colors.surface} />
+        <Circle {...CENTER} r={10} fill={colors.warning} opacity={0.6} />
         {TOMATOES.map(([cx, cy]) => (
           <Circle
             key={cy}
