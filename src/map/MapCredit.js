@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { useStyles } from '../theme';
 
+const MAX_FONT_SCALE = 1.3;
+
 /** The attribution that the tiles' licences require, and a note where the map has no streets. */
 export function MapCredit({ isStreetDetailMissing }) {
   const { t } = useTranslation();
@@ -11,14 +13,19 @@ export function MapCredit({ isStreetDetailMissing }) {
   return (
     <View style={styles.container}>
       {isStreetDetailMissing && (
-        <AppText variant="captionStrong" color="textMuted" style={styles.text}>
+        <AppText
+          variant="captionStrong"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {t('discover.map.noStreetDetail')}
         </AppText>
       )}
       <AppText
         variant="caption"
         color="textMuted"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.text, styles.credit]}
       >
         {t('discover.map.credit')}
@@ -30,7 +37,8 @@ export function MapCredit({ isStreetDetailMissing }) {
 const createStyles = ({ map, radius, spacing }) =>
   StyleSheet.create({
     container: {
-      alignItems: 'flex-end',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
       gap: 2,
       paddingHorizontal: spacing.ms,
       paddingVertical: spacing.xs,
@@ -40,6 +48,8 @@ const createStyles = ({ map, radius, spacing }) =>
       paddingHorizontal: spacing.xs,
       borderRadius: radius.tile,
       backgroundColor: map.land,
+      fontSize: 10,
+      lineHeight: 14,
     },
-    credit: { fontSize: 10, lineHeight: 14 },
+    credit: { marginStart: 'auto' },
   });

@@ -15,6 +15,8 @@ import { MapEvent } from './protocol';
 import { useMapPage } from './useMapPage';
 
 const NO_INSETS = { top: 0, bottom: 0 };
+/** Raises the map's centre above the footer's controls. */
+const FOOTER_CLEARANCE = 48;
 
 const WEB_VIEW_SETTINGS = {
   allowFileAccess: true,
@@ -47,6 +49,7 @@ export function MapView({
   insets = NO_INSETS,
   pins = [],
   clusters = [],
+  searchArea = null,
   selectedId = null,
   userPosition = null,
   onViewportChange,
@@ -72,7 +75,18 @@ export function MapView({
   }
 
   const { status, instanceId, reloadPage, webViewProps } = useMapPage(
-    { apiUrl, appearance, isOnline, camera, insets, pins, clusters, selectedId, userPosition },
+    {
+      apiUrl,
+      appearance,
+      isOnline,
+      camera,
+      insets: { top: insets.top, bottom: insets.bottom + (footer ? FOOTER_CLEARANCE : 0) },
+      pins,
+      clusters,
+      searchArea,
+      selectedId,
+      userPosition,
+    },
     handleEvent,
   );
 

@@ -1,3 +1,5 @@
+import { lightPalette } from '../theme/palettes';
+
 /**
  * The theme's tokens that the map page draws with.
  * @param {import('../theme/createTheme').Theme} theme
@@ -7,9 +9,11 @@ export function getMapAppearance({ colors, guidance, isDark, map }) {
     colorScheme: isDark ? 'dark' : 'light',
     colors: {
       ...map,
+      area: colors.green,
       caution: colors.danger,
       cluster: colors.brown,
       label: colors.textMuted,
+      positionOutline: lightPalette.colors.surface,
       surface: colors.surface,
       text: colors.text,
     },

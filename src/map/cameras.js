@@ -1,6 +1,8 @@
-export const WORLD_CAMERA = { lat: 35, lng: 5, zoom: 0.8 };
+export const WORLD_CAMERA = { lat: 45, lng: 0, zoom: 0.8 };
 
-const MAX_OVERVIEW_ZOOM = 15;
+/** The lowest zoom at which most streets are named. */
+export const STREET_ZOOM = 15;
+
 /** At zoom 0, MapLibre draws the equator 512 pixels long. */
 const EQUATOR_METERS_PER_PIXEL = 40075017 / 512;
 
@@ -8,5 +10,5 @@ const EQUATOR_METERS_PER_PIXEL = 40075017 / 512;
 export function getOverviewCamera({ lat, lng }, radiusMeters, radiusPixels) {
   const metersPerPixel = EQUATOR_METERS_PER_PIXEL * Math.cos((lat * Math.PI) / 180);
   const zoom = Math.log2((metersPerPixel * radiusPixels) / Math.max(radiusMeters, 1));
-  return { lat, lng, zoom: Math.max(0, Math.min(zoom, MAX_OVERVIEW_ZOOM)) };
+  return { lat, lng, zoom: Math.max(0, Math.min(zoom, STREET_ZOOM)) };
 }

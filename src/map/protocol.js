@@ -16,6 +16,7 @@
  * @property {boolean} isOnline
  * @property {import('../api/schema').components['schemas']['Pin'][]} pins
  * @property {(Coordinates & {count: number})[]} clusters Venues that the server already grouped.
+ * @property {(Coordinates & {radiusMeters: number}) | null} searchArea
  * @property {string | null} selectedId
  * @property {Coordinates | null} userPosition
  *

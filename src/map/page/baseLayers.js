@@ -65,11 +65,16 @@ function buildTownLabels(source, colors) {
 function buildWorldLayers(colors) {
   const buildWorldLayer = buildLayer.bind(null, WORLD_SOURCE);
   return [
+    buildWorldLayer(
+      'landuse',
+      'built-up',
+      buildFill(colors.building, { filter: hasClass('residential') }),
+    ),
     buildWorldLayer('water', 'water', buildFill(colors.water)),
     buildWorldLayer('boundary', 'borders', {
       type: 'line',
       filter: ['<=', ['get', 'admin_level'], 2],
-      paint: { 'line-color': colors.label, 'line-opacity': 0.3, 'line-dasharray': [3, 2] },
+      paint: { 'line-color': colors.label, 'line-opacity': 0.25, 'line-width': 0.7 },
     }),
     buildWorldLayer(
       'place',
@@ -128,7 +133,7 @@ function buildStreetLayers(colors) {
         colors,
         {
           'symbol-placement': 'line',
-          'text-size': ['interpolate', ['linear'], ['zoom'], 14, 10, 18, 14],
+          'text-size': ['interpolate', ['linear'], ['zoom'], 15, 10, 18, 13],
         },
         { filter: ['!', hasClass('path', 'rail', 'transit', 'service')], minzoom: 13.5 },
       ),

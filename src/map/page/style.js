@@ -1,4 +1,5 @@
 import { buildBaseLayers, buildBaseSources } from './baseLayers';
+import { buildSearchAreaLayers, buildSearchAreaSources } from './searchAreaLayers';
 import { buildVenueLayers, buildVenueSources } from './venueLayers';
 
 /**
@@ -10,7 +11,15 @@ import { buildVenueLayers, buildVenueSources } from './venueLayers';
 export function buildStyle(state) {
   return {
     version: 8,
-    sources: { ...buildBaseSources(state), ...buildVenueSources(state) },
-    layers: [...buildBaseLayers(state), ...buildVenueLayers(state)],
+    sources: {
+      ...buildBaseSources(state),
+      ...buildSearchAreaSources(state),
+      ...buildVenueSources(state),
+    },
+    layers: [
+      ...buildBaseLayers(state),
+      ...buildSearchAreaLayers(state),
+      ...buildVenueLayers(state),
+    ],
   };
 }

@@ -62,7 +62,7 @@ export function buildVenueLayers({ appearance: { colors }, selectedId }) {
       paint: {
         'circle-color': colors.position,
         'circle-radius': 6.5,
-        'circle-stroke-color': colors.surface,
+        'circle-stroke-color': colors.positionOutline,
         'circle-stroke-width': 3,
       },
     },

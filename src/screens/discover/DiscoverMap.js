@@ -23,7 +23,10 @@ export function DiscoverMap({ origin, filters, results, insets, footerStyle, onV
   const [selectedId, setSelectedId] = useState(null);
 
   const hasUserMoved = Boolean(viewport?.isUserMove);
-  const { camera, recenter } = useDiscoverCamera(origin, results.venues, hasUserMoved);
+  const { camera, recenter } = useDiscoverCamera(
+    { origin, radius: filters.radius, venues: results.venues },
+    hasUserMoved,
+  );
   const pinResults = useVenuePins(viewport?.bounds, filters);
   const listedPins = useMemo(() => results.venues?.map(toPin) ?? [], [results.venues]);
 
@@ -42,6 +45,9 @@ export function DiscoverMap({ origin, filters, results, insets, footerStyle, onV
       insets={insets}
       pins={pinResults?.items ?? listedPins}
       clusters={pinResults?.clusters}
+      searchArea={
+        origin && { lat: origin.lat, lng: origin.lng, radiusMeters: filters.radius * 1000 }
+      }
       selectedId={selectedId}
       userPosition={userPosition}
       footer={<MapControls onRecenter={recenter} />}

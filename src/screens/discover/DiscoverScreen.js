@@ -23,7 +23,10 @@ export function DiscoverScreen() {
   const origin = useSearchOrigin();
   const filters = useFiltersStore((state) => state.filters);
   const results = useNearbyVenues(origin, filters);
-  const layout = useDiscoverLayout();
+  const hasMessage = results.venues
+    ? results.venues.length === 0
+    : !origin || Boolean(results.error);
+  const layout = useDiscoverLayout(hasMessage);
   const [isListView, setIsListView] = useState(false);
   useLocationRefresh();
 

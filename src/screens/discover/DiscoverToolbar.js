@@ -27,7 +27,7 @@ export function DiscoverToolbar({ onLayout }) {
         >
           <Icon name="magnify" color="textMuted" />
           <AppText color="textMuted" numberOfLines={1} style={styles.placeholder}>
-            {t('discover.search.label')}
+            {t('discover.search.placeholder')}
           </AppText>
         </Touchable>
         <FilterButton />
@@ -39,7 +39,11 @@ export function DiscoverToolbar({ onLayout }) {
 
 const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
   StyleSheet.create({
-    toolbar: { pointerEvents: 'box-none' },
+    toolbar: {
+      // Keeps the status bar legible over the map.
+      backgroundImage: `linear-gradient(${colors.background}, ${colors.background}00)`,
+      pointerEvents: 'box-none',
+    },
     capsule: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -47,6 +51,8 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
       marginHorizontal: spacing.gutter,
       paddingEnd: spacing.xs,
       borderRadius: radius.capsule,
+      borderWidth: 1,
+      borderColor: colors.chipBorder,
       backgroundColor: colors.surface,
       ...shadows.raised,
     },

@@ -9,22 +9,16 @@ import { SectionTitle } from './SectionTitle';
  * @param {object} props
  * @param {{value: unknown, label: string}[]} props.options
  * @param {unknown[]} props.selectedValues
- * @param {'checkbox' | 'radio'} [props.role]
  */
-export function FilterChipGroup({ title, options, selectedValues, role = 'checkbox', onPress }) {
+export function FilterChipGroup({ title, options, selectedValues, onPress }) {
   const styles = useStyles(createStyles);
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <View
-        role={role === 'radio' ? 'radiogroup' : 'group'}
-        aria-label={title}
-        style={styles.chips}
-      >
+      <View role="group" aria-label={title} style={styles.chips}>
         {options.map(({ value, label }) => (
           <Chip
             key={value}
-            role={role}
             label={label}
             selected={selectedValues.includes(value)}
             onPress={() => onPress(value)}

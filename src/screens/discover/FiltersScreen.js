@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { Toggle } from '../../components/Toggle';
 import { useFiltersStore } from '../../stores/filters';
 import { useStyles } from '../../theme';
@@ -17,6 +18,7 @@ import { CUISINES, DIETARY_TAGS, MEAL_TYPES } from '../../utils/venueOptions';
 
 import { FilterChipGroup } from './FilterChipGroup';
 import { GuidanceFilter } from './GuidanceFilter';
+import { SectionTitle } from './SectionTitle';
 
 export function FiltersScreen({ navigation }) {
   const { t, i18n } = useTranslation();
@@ -89,12 +91,12 @@ export function FiltersScreen({ navigation }) {
       <AppText variant="caption" color="textMuted" style={styles.hint}>
         {t('discover.filters.kitchenHint')}
       </AppText>
-      <FilterChipGroup
-        role="radio"
-        title={t('discover.filters.radius')}
+      <SectionTitle>{t('discover.filters.radius')}</SectionTitle>
+      <SegmentedControl
+        label={t('discover.filters.radius')}
         options={RADIUS_OPTIONS_KM.map((value) => ({ value, label: formatDistance(value * 1000) }))}
-        selectedValues={[draft.radius]}
-        onPress={(radius) => updateDraft({ radius })}
+        value={draft.radius}
+        onChange={(radius) => updateDraft({ radius })}
       />
       <FilterChipGroup
         title={t('discover.filters.diet')}

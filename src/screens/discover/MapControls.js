@@ -42,13 +42,14 @@ export function MapControls({ onRecenter }) {
         color={problem ? 'textMuted' : 'green'}
         size={CONTROL_SIZE}
         label={t('discover.map.recentre')}
+        style={styles.recenter}
         onPress={handleRecenter}
       />
     </View>
   );
 }
 
-const createStyles = ({ radius, shadows, spacing }) =>
+const createStyles = ({ colors, radius, shadows, spacing }) =>
   StyleSheet.create({
     row: {
       flexDirection: 'row',
@@ -58,6 +59,7 @@ const createStyles = ({ radius, shadows, spacing }) =>
       paddingHorizontal: spacing.gutter,
       pointerEvents: 'box-none',
     },
+    recenter: { borderWidth: 1, borderColor: colors.chipBorder },
     suggestions: {
       flexShrink: 1,
       minHeight: CONTROL_SIZE,

@@ -18,7 +18,7 @@ export function NoSearchResults({ query, hasOrigin }) {
       action: {
         icon: 'plus',
         label: t('discover.empty.addVenue'),
-        onPress: () => requireSignIn(() => navigation.navigate('AddVenue')),
+        onPress: () => requireSignIn(() => navigation.navigate('AddVenue', { name: query })),
       },
     };
   }

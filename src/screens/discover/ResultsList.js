@@ -40,7 +40,12 @@ export function ResultsList({ origin, filters, results, maxHeight, onVenuePress 
     if (results.hasNextPage && !results.isFetchingNextPage) results.fetchNextPage();
   }
 
+  // Without venues the notices follow the message, whose buttons must stay in view.
+  const hasVenues = results.venues?.length > 0;
+  const notices = <ResultsNotices results={results} />;
+
   function renderFooter() {
+    if (!hasVenues) return notices;
     if (results.isFetchingNextPage) return <SkeletonList count={1} />;
     if (!results.isFetchNextPageError) return null;
     return <Button variant="text" label={t('discover.list.loadMore')} onPress={loadNextPage} />;
@@ -57,9 +62,11 @@ export function ResultsList({ origin, filters, results, maxHeight, onVenuePress 
         // Otherwise a nearer venue that a refresh inserts stays out of sight, above the first row.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}
-        ListHeaderComponent={<ResultsNotices results={results} />}
+        ListHeaderComponent={hasVenues ? notices : null}
         ListEmptyComponent={
-          <ResultsPlaceholder origin={origin} filters={filters} results={results} />
+          <View style={styles.row}>
+            <ResultsPlaceholder origin={origin} filters={filters} results={results} />
+          </View>
         }
         ListFooterComponent={renderFooter()}
         onEndReached={loadNextPage}

@@ -12,6 +12,8 @@ import { NoSearchResults } from './NoSearchResults';
 import { SectionTitle } from './SectionTitle';
 
 const MAX_PLACES_BESIDE_VENUES = 3;
+/** More venues than this would push a place that was named in full out of view. */
+const MAX_VENUES_ABOVE_NAMED_PLACE = 2;
 
 /** @param {{search: ReturnType<typeof import('./useCombinedSearch').useCombinedSearch>}} props */
 export function SearchResults({ search, onPlacePress, onVenuePress }) {
@@ -36,6 +38,7 @@ export function SearchResults({ search, onPlacePress, onVenuePress }) {
       </>
     );
 
+  const showsPlacesFirst = isPlaceQuery && venues.length > MAX_VENUES_ABOVE_NAMED_PLACE;
   const placeGroup = places.length > 0 && (
     <PlaceList
       title={t('discover.search.places')}
@@ -54,7 +57,7 @@ export function SearchResults({ search, onPlacePress, onVenuePress }) {
           onPress={retry}
         />
       )}
-      {isPlaceQuery && placeGroup}
+      {showsPlacesFirst && placeGroup}
       {renderVenueGroup(t('discover.search.venues'), venues)}
       {showsHiddenVenues && renderVenueGroup(t('discover.search.outsideFilters'), hiddenVenues)}
       {!showsHiddenVenues && hiddenVenues.length > 0 && (
@@ -64,7 +67,7 @@ export function SearchResults({ search, onPlacePress, onVenuePress }) {
           onPress={() => setShowsHiddenVenues(true)}
         />
       )}
-      {!isPlaceQuery && placeGroup}
+      {!showsPlacesFirst && placeGroup}
     </>
   );
 }

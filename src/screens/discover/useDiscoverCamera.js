@@ -1,40 +1,43 @@
 import { useState } from 'react';
 
-import { getOverviewCamera, WORLD_CAMERA } from '../../map/cameras';
+import { getOverviewCamera, STREET_ZOOM, WORLD_CAMERA } from '../../map/cameras';
 
 /** The map opens wide enough to show this many of the nearest venues. */
-const OVERVIEW_VENUE_COUNT = 5;
-const OVERVIEW_RADIUS_PIXELS = 120;
-const EMPTY_OVERVIEW_METERS = 600;
+const OVERVIEW_VENUE_COUNT = 4;
+const OVERVIEW_RADIUS_PIXELS = 125;
 
-function getCamera(origin, venues) {
+function getCamera({ origin, radius, venues }) {
   if (!origin) return WORLD_CAMERA;
-  const farthestVenue = venues?.slice(0, OVERVIEW_VENUE_COUNT).at(-1);
-  const radiusMeters = farthestVenue?.distanceMeters ?? EMPTY_OVERVIEW_METERS;
+  if (!venues) return { lat: origin.lat, lng: origin.lng, zoom: STREET_ZOOM };
+  const farthestVenue = venues.slice(0, OVERVIEW_VENUE_COUNT).at(-1);
+  const radiusMeters = farthestVenue?.distanceMeters ?? radius * 1000;
   return getOverviewCamera(origin, radiusMeters, OVERVIEW_RADIUS_PIXELS);
 }
 
 /**
- * Centres the map on each new origin, and zooms once more when its first venues arrive. Later
- * results, an origin taken from the map and a map that the diner has moved leave the camera alone.
+ * Centres the map on each new origin, and sets the zoom when the first results for that origin and
+ * radius arrive. An origin taken from the map, and later results, leave the camera alone.
+ *
+ * @param {{origin: object | null, radius: number, venues: object[] | undefined}} search
+ * @param {boolean} hasUserMoved Whether the last move was the diner's, which results do not undo.
  */
-export function useDiscoverCamera(origin, venues, hasUserMoved) {
-  const hasVenues = Boolean(venues?.length);
-  const [view, setView] = useState({ origin, hasVenues, camera: getCamera(origin, venues) });
+export function useDiscoverCamera(search, hasUserMoved) {
+  const { origin, radius, venues } = search;
+  const hasResults = venues !== undefined;
+  const [camera, setCamera] = useState(() => ({ ...getCamera(search), revision: 0 }));
+  const [framed, setFramed] = useState({ origin, radius, hasResults });
 
-  function moveCamera() {
-    // The revision moves the map back even when the target is the same as before.
-    const camera = { ...getCamera(origin, venues), revision: (view.camera.revision ?? 0) + 1 };
-    setView({ origin, hasVenues, camera });
+  // The revision moves the map back even when the target is the same as before.
+  const recenter = () => setCamera({ ...getCamera(search), revision: camera.revision + 1 });
+
+  if (origin !== framed.origin) {
+    const isFromMap = origin?.source === 'area';
+    setFramed({ origin, radius, hasResults: hasResults || isFromMap });
+    if (!isFromMap) recenter();
+  } else if (hasResults && (!framed.hasResults || radius !== framed.radius)) {
+    setFramed({ origin, radius, hasResults });
+    if (!hasUserMoved || radius !== framed.radius) recenter();
   }
 
-  const hasNewOrigin = origin !== view.origin;
-  const hasFirstVenues = hasVenues && !view.hasVenues && !hasUserMoved;
-  if (origin?.source === 'area') {
-    if (hasNewOrigin) setView({ ...view, origin });
-  } else if (hasNewOrigin || hasFirstVenues) {
-    moveCamera();
-  }
-
-  return { camera: view.camera, recenter: moveCamera };
+  return { camera, recenter };
 }

@@ -8,7 +8,9 @@ const TOOLBAR_HEIGHT = 124;
 const SHEET_HEADER_HEIGHT = 76;
 
 const MAP_VIEW_SHEET_RATIO = 0.46;
-const MIN_MAP_HEIGHT = 120;
+/** Room for the map's controls and its credit. */
+const MIN_MAP_HEIGHT = 88;
+const MESSAGE_HEIGHT = 164;
 
 function useMeasuredHeight(initialHeight) {
   const [height, setHeight] = useState(initialHeight);
@@ -17,8 +19,11 @@ function useMeasuredHeight(initialHeight) {
   return [height, onLayout];
 }
 
-/** The heights of Discover's parts, and of its sheet when collapsed, in map view and in list view. */
-export function useDiscoverLayout() {
+/**
+ * The heights of Discover's parts, and of its sheet when collapsed, in map view and in list view.
+ * @param {boolean} hasMessage Raises the sheet on a small screen, to show a message's buttons.
+ */
+export function useDiscoverLayout(hasMessage) {
   const tabBarInset = useTabBarInset();
   const [screenHeight, onScreenLayout] = useMeasuredHeight(useSafeAreaFrame().height);
   const [toolbarHeight, onToolbarLayout] = useMeasuredHeight(
@@ -27,15 +32,18 @@ export function useDiscoverLayout() {
   const [sheetHeaderHeight, onSheetHeaderLayout] = useMeasuredHeight(SHEET_HEADER_HEIGHT);
 
   const listViewHeight = screenHeight - toolbarHeight;
-  const mapViewHeight = Math.round(
-    Math.min(screenHeight * MAP_VIEW_SHEET_RATIO, listViewHeight - MIN_MAP_HEIGHT),
+  const emptySheetHeight = sheetHeaderHeight + tabBarInset;
+  const preferredHeight = Math.max(
+    screenHeight * MAP_VIEW_SHEET_RATIO,
+    emptySheetHeight + (hasMessage ? MESSAGE_HEIGHT : 0),
   );
+  const mapViewHeight = Math.round(Math.min(preferredHeight, listViewHeight - MIN_MAP_HEIGHT));
   return {
     screenHeight,
     toolbarHeight,
     sheetHeaderHeight,
     // Snap points must be distinct and ascending, also at the largest text size.
-    collapsedHeight: Math.min(sheetHeaderHeight + tabBarInset, mapViewHeight - 1),
+    collapsedHeight: Math.min(emptySheetHeight, mapViewHeight - 1),
     mapViewHeight,
     listViewHeight,
     onScreenLayout,
