@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
@@ -14,6 +15,10 @@ const SLIDE_IN = { from: { opacity: 0, transform: [{ translateY: 24 }] } };
 export function Overlay({ label, onClose, style, panelStyle, children }) {
   const styles = useStyles(createStyles);
   const animationDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const isFocused = useIsFocused();
+  // A modal would cover a screen that opens above its own, such as sign-in after a 401.
+  if (!isFocused) return null;
+
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <Animated.View style={[styles.scrim, { animationName: FADE_IN, animationDuration }]}>

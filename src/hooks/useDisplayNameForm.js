@@ -34,7 +34,11 @@ export function useDisplayNameForm({ onSaved }) {
           playSuccessHaptic();
           onSaved();
         },
-        onError: (error) => setError('displayName', { message: getErrorMessage(error, t) }),
+        onError: (error) => {
+          // A 401 opens sign-in, after which its message would be wrong.
+          if (error.kind === 'unauthorized') return;
+          setError('displayName', { message: getErrorMessage(error, t) });
+        },
       },
     ),
   );

@@ -39,7 +39,7 @@ test('a toggle reports the opposite of its value', async () => {
 
 test('the Android back button closes a dialog', async () => {
   const onClose = jest.fn();
-  await render(<Dialog visible title="Delete?" onClose={onClose} />);
+  await renderWithProviders(<Dialog visible title="Delete?" onClose={onClose} />);
 
   const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
   await fireEvent(modal, 'requestClose');

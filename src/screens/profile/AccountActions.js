@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useSignOut } from '../../hooks/account';
@@ -32,18 +32,19 @@ export function AccountActions({ user }) {
           onPress={() => setOpenDialog('delete')}
         />
       </RowGroup>
-      <Dialog
-        visible={openDialog === 'signOut'}
-        onClose={closeDialog}
-        icon="logout"
-        tone="brown"
-        title={t('profile.signOut.title')}
-        message={t('profile.signOut.message')}
-        actions={[
-          { label: t('profile.signOut.confirm'), onPress: () => signOut.mutate() },
-          { label: t('common.cancel'), variant: 'outline', onPress: closeDialog },
-        ]}
-      />
+      {openDialog === 'signOut' && (
+        <ConfirmDialog
+          icon="logout"
+          tone="brown"
+          isDestructive={false}
+          title={t('profile.signOut.title')}
+          message={t('profile.signOut.message')}
+          confirmLabel={t('profile.signOut.confirm')}
+          mutation={signOut}
+          onConfirm={() => signOut.mutate()}
+          onClose={closeDialog}
+        />
+      )}
       {openDialog === 'delete' && (
         <DeleteAccountDialog isSupporter={user.supporter} onClose={closeDialog} />
       )}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,13 +7,11 @@ import { IconButton } from '../../components/IconButton';
 import { useStyles } from '../../theme';
 
 import { Avatar } from './Avatar';
-import { DisplayNameDialog } from './DisplayNameDialog';
 
-/** @param {{user: import('../../api/me').User}} props */
-export function AccountCard({ user }) {
+/** @param {{user: import('../../api/me').User, onEditName: () => void}} props */
+export function AccountCard({ user, onEditName }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [isEditing, setIsEditing] = useState(false);
   return (
     <Card style={styles.card}>
       <Avatar name={user.displayName} />
@@ -28,9 +25,8 @@ export function AccountCard({ user }) {
         icon="pencil-outline"
         variant="tinted"
         label={t('profile.editName')}
-        onPress={() => setIsEditing(true)}
+        onPress={onEditName}
       />
-      {isEditing && <DisplayNameDialog onClose={() => setIsEditing(false)} />}
     </Card>
   );
 }

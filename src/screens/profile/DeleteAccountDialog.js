@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { useDeleteAccount } from '../../hooks/account';
 import { useStyles } from '../../theme';
-import { getErrorMessage } from '../../utils/errors';
 import { showToast } from '../../utils/toast';
 
 export function DeleteAccountDialog({ isSupporter, onClose }) {
@@ -20,31 +19,23 @@ export function DeleteAccountDialog({ isSupporter, onClose }) {
   const confirmDeletion = () =>
     deleteAccount.mutateAsync({ deleteReports }).then(
       () => showToast({ message: t('profile.deleteAccount.done') }),
-      // The banner below shows `deleteAccount.error`.
+      // ConfirmDialog shows `deleteAccount.error`.
       () => {},
     );
 
   return (
-    <Dialog
-      visible
+    <ConfirmDialog
       onClose={onClose}
       icon="account-remove-outline"
-      tone="danger"
       title={t('profile.deleteAccount.title')}
       message={
         deleteReports
           ? t('profile.deleteAccount.messageWithoutReports')
           : t('profile.deleteAccount.messageWithReports')
       }
-      actions={[
-        {
-          label: t('profile.deleteAccount.confirm'),
-          variant: 'danger',
-          loading: deleteAccount.isPending,
-          onPress: confirmDeletion,
-        },
-        { label: t('common.cancel'), variant: 'outline', onPress: onClose },
-      ]}
+      confirmLabel={t('profile.deleteAccount.confirm')}
+      onConfirm={confirmDeletion}
+      mutation={deleteAccount}
     >
       <ListRow
         role="checkbox"
@@ -54,14 +45,7 @@ export function DeleteAccountDialog({ isSupporter, onClose }) {
         style={styles.checkbox}
       />
       {isSupporter && <Banner tone="warning" message={t('profile.deleteAccount.subscription')} />}
-      {deleteAccount.error && (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
-          message={getErrorMessage(deleteAccount.error, t)}
-        />
-      )}
-    </Dialog>
+    </ConfirmDialog>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
@@ -10,12 +11,14 @@ import { useUser } from '../../hooks/account';
 
 import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
+import { DisplayNameDialog } from './DisplayNameDialog';
 import { GuestCard } from './GuestCard';
 import { SettingsGroup } from './SettingsGroup';
 
 export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useUser();
+  const [isEditingName, setIsEditingName] = useState(false);
 
   return (
     <Screen>
@@ -24,7 +27,7 @@ export function ProfileScreen({ navigation }) {
         title={t('common.tabs.Profile')}
       />
       {user ? (
-        <AccountCard user={user} />
+        <AccountCard user={user} onEditName={() => setIsEditingName(true)} />
       ) : (
         <GuestCard onSignIn={() => navigation.navigate('SignIn')} />
       )}
@@ -65,6 +68,8 @@ export function ProfileScreen({ navigation }) {
         />
       </RowGroup>
       {user && <AccountActions user={user} />}
+      {/* Not conditional on `user`, so that a 401 keeps the typed name. */}
+      {isEditingName && <DisplayNameDialog onClose={() => setIsEditingName(false)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { DatePicker } from '../DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
@@ -17,7 +18,9 @@ test.each([
   ['time', '09:00', '23:05'],
 ])('reports the picked %s in local time', async (mode, value, expected) => {
   const onChange = jest.fn();
-  await render(<DatePicker mode={mode} value={value} onChange={onChange} onClose={() => {}} />);
+  await renderWithProviders(
+    <DatePicker mode={mode} value={value} onChange={onChange} onClose={() => {}} />,
+  );
 
   await pickDate(new Date(2027, 0, 4, 23, 5));
 
@@ -26,7 +29,7 @@ test.each([
 
 test('closes without a change when dismissed', async () => {
   const handlers = { onChange: jest.fn(), onClose: jest.fn() };
-  await render(<DatePicker value="2027-01-10" {...handlers} />);
+  await renderWithProviders(<DatePicker value="2027-01-10" {...handlers} />);
 
   if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: 'Close' }));
   else await fireEvent(getNativePicker(), 'dismiss');

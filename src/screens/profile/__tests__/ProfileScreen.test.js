@@ -4,6 +4,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { setDeviceLocale } from '../../../../test/support/device';
 import { renderApp } from '../../../../test/support/renderApp';
+import { signInThroughForm } from '../../../../test/support/signIn';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { i18n } from '../../../i18n';
 import { useAssistantStore } from '../../../stores/assistant';
@@ -87,6 +88,17 @@ describe('display name', () => {
     await saveDisplayName('a'.repeat(41));
 
     expect(await screen.findByText('Use 40 characters or fewer.')).toBeOnTheScreen();
+  });
+
+  test('stays in the field across the sign-in that a 401 opens', async () => {
+    const user = server.addUser();
+    await openProfile(user);
+    server.failNext('PATCH /me', { status: 401, code: 'unauthorized' });
+    await saveDisplayName('Ana');
+
+    await signInThroughForm(server, user.authId);
+
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Ana');
   });
 
   test('stays in the field if the server refuses it', async () => {
