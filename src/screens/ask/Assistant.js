@@ -34,16 +34,22 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
   const notes = useNotedAnswers({ venueId, venueName: venue?.name, draft, updateDraft, questions });
   const [isTyping, setIsTyping] = useState(false);
   const hasQuestions = questions.length > 0;
-  const hasCustomTopic = draft.topics.includes(CUSTOM_TOPIC);
-  // Above an open keyboard, the buttons would leave a small phone no room for the field.
-  const showsActions = hasQuestions && !(hasCustomTopic && isTyping);
+  // Above the tab bar or an open keyboard, pinned buttons would leave a small phone little room.
+  const areActionsPinned = notes.isNoting || (venueId !== null && !isTyping);
 
+  const actions = hasQuestions && <AnswerActions notes={notes} />;
   const footer = (
     <>
       <Disclaimer />
-      {showsActions && <AnswerActions notes={notes} />}
+      {areActionsPinned && actions}
     </>
   );
+
+  function changeTopics(topics) {
+    // The field reports no blur when it unmounts.
+    if (!topics.includes(CUSTOM_TOPIC)) setIsTyping(false);
+    updateDraft({ topics });
+  }
 
   // The keys reset the scroll position when the mode changes.
   if (notes.isNoting) {
@@ -57,8 +63,8 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
   return (
     <Screen key="draft" header={header} footer={footer} keyboardDismissMode="on-drag">
       {renderIntroduction?.(language)}
-      <TopicChips topics={draft.topics} onChange={(topics) => updateDraft({ topics })} />
-      {hasCustomTopic && (
+      <TopicChips topics={draft.topics} onChange={changeTopics} />
+      {draft.topics.includes(CUSTOM_TOPIC) && (
         <TextField
           multiline
           label={t('ask.custom.label')}
@@ -94,6 +100,7 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
           message={t('ask.empty.message')}
         />
       )}
+      {!areActionsPinned && actions}
     </Screen>
   );
 }

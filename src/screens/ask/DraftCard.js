@@ -8,6 +8,7 @@ import { useStyles, useTheme } from '../../theme';
 
 import { DraftActions } from './DraftActions';
 import { MessagePreview } from './MessagePreview';
+import { MessageTranslation } from './MessageTranslation';
 import { QuestionList } from './QuestionList';
 import { StaffLanguagePicker } from './StaffLanguagePicker';
 import { TranslationNotice } from './TranslationNotice';
@@ -16,7 +17,8 @@ export function DraftCard({ questions, format, language, isCheckingReports, onLa
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const Content = format === 'message' ? MessagePreview : QuestionList;
+  const isMessage = format === 'message';
+  const Content = isMessage ? MessagePreview : QuestionList;
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -41,6 +43,7 @@ export function DraftCard({ questions, format, language, isCheckingReports, onLa
         draftText={formatDraftText({ questions, format, language })}
         language={language}
       />
+      {isMessage && <MessageTranslation questions={questions} language={language} />}
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDraftText } from '../../assistant/questions';
@@ -8,11 +7,7 @@ import { useStyles } from '../../theme';
 import { ReasonBadge } from './ReasonBadge';
 
 export function MessagePreview({ questions, language }) {
-  const { t, i18n } = useTranslation();
   const styles = useStyles(createStyles);
-  const translatedQuestions = questions.map(({ text, translation }) => ({
-    text: translation ?? text,
-  }));
   return (
     <>
       {questions
@@ -25,20 +20,6 @@ export function MessagePreview({ questions, language }) {
           {formatDraftText({ questions, format: 'message', language })}
         </AppText>
       </View>
-      {language !== i18n.language && (
-        <View style={styles.translation}>
-          <AppText variant="overline" color="brown">
-            {t('ask.messageTranslation')}
-          </AppText>
-          <AppText variant="small" color="textMuted">
-            {formatDraftText({
-              questions: translatedQuestions,
-              format: 'message',
-              language: i18n.language,
-            })}
-          </AppText>
-        </View>
-      )}
     </>
   );
 }
@@ -51,5 +32,4 @@ const createStyles = ({ colors, radius, spacing }) =>
       borderBottomEndRadius: spacing.xs,
       backgroundColor: colors.greenTint,
     },
-    translation: { gap: spacing.xs },
   });
