@@ -63,7 +63,8 @@ def app(config, receipt_verifiers):
         for table in reversed(db.metadata.sorted_tables):
             db.session.execute(table.delete())
         db.session.commit()
-        db.engine.dispose()
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture
@@ -76,8 +77,9 @@ def statements(app):
     """The SQL statements executed so far. Clear it before the request under test."""
     executed_statements = []
 
-    @event.listens_for(db.engine, "before_cursor_execute")
     def record_statement(_connection, _cursor, statement, *_details):
         executed_statements.append(statement)
 
+    for engine in db.engines.values():
+        event.listen(engine, "before_cursor_execute", record_statement)
     return executed_statements

@@ -21,3 +21,7 @@ class ArgumentsParser(FlaskParser):
 
 class ApiBlueprint(Blueprint):
     ARGUMENTS_PARSER = ArgumentsParser()
+
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        # Given a class, webargs would instantiate it for every request.
+        return super().arguments(schema(), **options)

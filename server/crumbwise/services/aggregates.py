@@ -8,7 +8,7 @@ from sqlalchemy import Text, cast, func, select
 
 from crumbwise.clock import get_today
 from crumbwise.extensions import db
-from crumbwise.models.enums import Answer, MealType, ReportStatus
+from crumbwise.models.enums import Answer, ReportStatus
 from crumbwise.models.report import QUESTION_NAMES, Report
 from crumbwise.models.venue import Venue
 from crumbwise.services.guidance import Assessment, ReportFacts, assess_reports
@@ -40,7 +40,7 @@ def recompute_aggregates(venue: Venue) -> None:
         ReportFacts(*facts) for status, *facts in rows if status is ReportStatus.VISIBLE
     ]
 
-    _store_assessment(venue, assess_reports(visible_reports, today))
+    store_assessment(venue, assess_reports(visible_reports, today))
     venue.under_review_count = [row.status for row in rows].count(ReportStatus.FLAGGED)
     venue.aggregates_expire_on = find_next_expiry({row.visit_date for row in rows}, today)
     publish_venue_change(venue.id)
@@ -70,11 +70,11 @@ def get_statistics(venue: Venue) -> dict[str, Any]:
     return venue.statistics or _compute_statistics(assess_reports([], get_today()))
 
 
-def _store_assessment(venue: Venue, assessment: Assessment) -> None:
+def store_assessment(venue: Venue, assessment: Assessment) -> None:
+    """Set the columns that follow from the visible reports."""
     reports = assessment.counted_reports
     statistics = _compute_statistics(assessment)
     tallies = statistics["tallies"]
-    meal_types = {report.meal_type for report in reports}
 
     venue.guidance = assessment.guidance
     venue.info_level = assessment.info_level
@@ -83,7 +83,7 @@ def _store_assessment(venue: Venue, assessment: Assessment) -> None:
     venue.report_count = len(reports)
     venue.contributor_count = len({report.contributor for report in reports})
     venue.last_report_at = max((report.created_at for report in reports), default=None)
-    venue.reported_meal_types = [meal_type for meal_type in MealType if meal_type in meal_types]
+    venue.reported_meal_types = sorted(map(str, {report.meal_type for report in reports}))
     venue.dedicated_gf_claim_count = tallies["fully_gf_venue"][Answer.YES]
     venue.has_reported_gf_options = tallies["gf_options"][Answer.YES] > 0
     venue.has_reported_dedicated_fryer = _has_more_yes_than_no(tallies["dedicated_fryer"])

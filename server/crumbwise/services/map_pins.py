@@ -3,7 +3,8 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Uuid, any_, func, literal, or_, select
+import orjson
+from sqlalchemy import ColumnElement, Text, Uuid, any_, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from crumbwise.clock import get_now
@@ -16,6 +17,15 @@ from crumbwise.services.venue_filters import MATCHES_TAG_QUERY, VenueFilters, bu
 MAX_PIN_COUNT = 5000
 GRID_CELLS_PER_SIDE = 12
 MIN_CELL_DEGREES = 1e-6
+
+PIN_COLUMNS = (
+    Venue.id,
+    Venue.name,
+    Venue.lat,
+    Venue.lng,
+    Venue.guidance,
+    (func.jsonb_array_length(Venue.cautions) > 0).label("hasCautions"),
+)
 
 Conditions = list[ColumnElement[bool]]
 
@@ -33,21 +43,13 @@ class Viewport:
 def find_pins(viewport: Viewport, filters: VenueFilters) -> dict[str, Any]:
     """Return the JSON form of `PinsSchema`."""
     conditions = _build_conditions(viewport, filters)
-    pins = db.session.execute(
-        select(
-            Venue.id,
-            Venue.name,
-            Venue.lat,
-            Venue.lng,
-            Venue.guidance,
-            (func.jsonb_array_length(Venue.cautions) > 0).label("hasCautions"),
-        )
-        .where(*conditions)
-        .limit(MAX_PIN_COUNT + 1)
-    ).all()
-    if len(pins) > MAX_PIN_COUNT:
+    pins = select(*PIN_COLUMNS).where(*conditions).limit(MAX_PIN_COUNT + 1).subquery()
+    # PostgreSQL writes the JSON, so that thousands of pins never become Python objects.
+    pins_json = func.array_to_json(func.array_agg(pins.table_valued())).cast(Text)
+    pin_count, items = db.session.execute(select(func.count(), pins_json)).one()
+    if pin_count > MAX_PIN_COUNT:
         return {"items": [], "clusters": _find_clusters(viewport, conditions)}
-    return {"items": [pin._asdict() for pin in pins], "clusters": []}
+    return {"items": orjson.Fragment(items or "[]"), "clusters": []}
 
 
 def _build_conditions(viewport: Viewport, filters: VenueFilters) -> Conditions:

@@ -6,41 +6,34 @@ from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
 from itertools import islice
+from operator import attrgetter
 from typing import Any, NamedTuple
 
-from geoalchemy2 import Geography
 from sqlalchemy import (
     ColumnElement,
     DateTime,
     Double,
-    Row,
+    Integer,
     Select,
     Text,
     Uuid,
     bindparam,
-    cast,
-    func,
-    select,
     text,
     tuple_,
 )
 
-from crumbwise.extensions import db
 from crumbwise.models.enums import OpenState
 from crumbwise.models.venue import Venue
 from crumbwise.services.opening_hours import build_weekly_open_condition, get_open_status
+from crumbwise.services.search_pool import fetch_search_rows
 from crumbwise.services.venue_filters import MATCHES_TAG_QUERY
-from crumbwise.services.venue_summaries import SUMMARY_COLUMNS
+from crumbwise.services.venue_rows import DISTANCE, IS_WITHIN_RADIUS, SELECT_NEAREST_ROWS, VenueRow
+from crumbwise.services.venue_rows import ORIGIN as ORIGIN
 
 BATCH_GROWTH_FACTOR = 4
 
-ORIGIN = cast(
-    func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double), 4326),
-    Geography(geometry_type=None),
-)
-# Spherical, unlike ST_Distance. The order, the cursor and the response all use this expression.
-DISTANCE = Venue.location.op("<->", return_type=Double)(ORIGIN)
-IS_WITHIN_RADIUS = func.ST_DWithin(Venue.location, ORIGIN, bindparam("radius", type_=Double), False)
+SortKey = tuple[float, uuid.UUID]
+get_sort_key = attrgetter("distance", "id")
 
 # PostGIS underestimates how many venues a city holds, and the planner then sorts them all.
 # The similarity threshold is low enough for one typo in a word of four letters.
@@ -57,11 +50,6 @@ class Area:
     radius_meters: float
 
 
-class SortKey(NamedTuple):
-    distance: float
-    id: uuid.UUID
-
-
 class Criteria(NamedTuple):
     """What a venue must match besides lying in the area. Words come from `normalize_text`."""
 
@@ -73,24 +61,18 @@ class Criteria(NamedTuple):
 
 def find_nearest_venues(
     area: Area, criteria: Criteria, limit: int, now: datetime, after: SortKey | None = None
-) -> list[Row[Any]]:
-    """Return rows of `SUMMARY_COLUMNS`, `search_name` and `distance`, by distance and then id."""
+) -> list[VenueRow]:
+    """Return the first `limit` matches that sort after `after`, by distance and then id."""
     rows = _iterate_rows(area, criteria, limit, now, after)
     if criteria.open_state:
         rows = (row for row in rows if get_open_status(row, now).state is criteria.open_state)
     return list(islice(rows, limit))
 
 
-def get_sort_key(row: Row[Any]) -> SortKey:
-    return SortKey(row.distance, row.id)
-
-
 def _iterate_rows(
     area: Area, criteria: Criteria, batch_size: int, now: datetime, after: SortKey | None
-) -> Iterator[Row[Any]]:
+) -> Iterator[VenueRow]:
     """Yield the candidates in order, from batches that grow while the caller asks for more."""
-    if any(criteria):
-        db.session.execute(CONFIGURE_FILTERED_SCAN)
     parameters = {
         "lat": area.lat,
         "lng": area.lng,
@@ -108,8 +90,11 @@ def _iterate_rows(
             similar_word_count=len(criteria.similar_words),
             has_cursor=after is not None,
         )
-        position = {"after_distance": after.distance, "after_id": after.id} if after else {}
-        rows = db.session.execute(statement, {**parameters, **position, "size": batch_size}).all()
+        position = {"after_distance": after[0], "after_id": after[1]} if after else {}
+        rows = map(
+            VenueRow._make,
+            fetch_search_rows(statement, {**parameters, **position, "size": batch_size}),
+        )
         batch = sorted(
             (row for row in rows if row.distance <= area.radius_meters), key=get_sort_key
         )
@@ -153,10 +138,6 @@ def _build_statement(
         conditions.append(tuple_(DISTANCE, Venue.id) > cursor)
 
     # Ordering by id too would disable the index scan, so the caller sorts the ties.
-    distance = DISTANCE.label("distance")
-    return (
-        select(*SUMMARY_COLUMNS, Venue.search_name, distance)
-        .where(Venue.closed_at.is_(None), *conditions)
-        .order_by(distance)
-        .fetch(bindparam("size"), with_ties=True)
+    return SELECT_NEAREST_ROWS.where(Venue.closed_at.is_(None), *conditions).fetch(
+        bindparam("size", type_=Integer), with_ties=True
     )

@@ -18,6 +18,7 @@ from sqlalchemy import ColumnElement, Integer, Row, SmallInteger, cast, extract,
 from crumbwise.models.enums import OpenState
 from crumbwise.models.venue import Venue
 from crumbwise.services.schedules import Interval, Schedule, SolarPosition, parse_schedule
+from crumbwise.services.venue_rows import VenueRow
 
 ONE_MINUTE = timedelta(minutes=1)
 ONE_DAY = timedelta(days=1)
@@ -32,7 +33,7 @@ SOLAR_EVENT_PATTERN = re.compile(r"sunrise|sunset|dawn|dusk", re.IGNORECASE)
 
 
 # A venue, or a row with its hours, time zone, country and position.
-VenueHours = Venue | Row[Any]
+VenueHours = Venue | VenueRow | Row[Any]
 
 
 class OpenStatus(NamedTuple):

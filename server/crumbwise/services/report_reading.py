@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from typing import Any, ClassVar
 
 from sqlalchemy import Select, select, true, tuple_
@@ -15,7 +15,7 @@ from crumbwise.models.enums import ReportStatus
 from crumbwise.models.report import Report
 from crumbwise.models.user import User
 from crumbwise.models.venue import Venue
-from crumbwise.pagination import Page, build_page, decode_cursor
+from crumbwise.pagination import Page, build_page, decode_cursor, parse_utc_time
 from crumbwise.services.blocks import get_blocked_user_ids
 
 SORT_COLUMNS = (Report.visit_date, Report.created_at, Report.id)
@@ -101,7 +101,7 @@ def _load_page(
     statement: Select[tuple[Report]], limit: int, cursor: str | None
 ) -> Sequence[Report]:
     if cursor:
-        sort_key = decode_cursor(cursor, date.fromisoformat, _parse_utc_time, uuid.UUID)
+        sort_key = decode_cursor(cursor, date.fromisoformat, parse_utc_time, uuid.UUID)
         statement = statement.where(tuple_(*SORT_COLUMNS) < sort_key)
     return db.session.scalars(statement.options(joinedload(Report.author)).limit(limit + 1)).all()
 
@@ -118,8 +118,3 @@ def _build_public_page(
 
 def _get_sort_key(report: Report) -> tuple[date, datetime, uuid.UUID]:
     return report.visit_date, report.created_at, report.id
-
-
-def _parse_utc_time(text: str) -> datetime:
-    """Discard the offset: ours is always UTC, and PostgreSQL refuses a forged one of 16 hours."""
-    return datetime.fromisoformat(text).replace(tzinfo=UTC)

@@ -3,13 +3,12 @@
 from itertools import product
 from typing import Any
 
-from sqlalchemy import Row
-
 from crumbwise.clock import get_now
 from crumbwise.models.enums import Guidance, OpenState
 from crumbwise.models.filter_tags import FeatureTag, format_guidance_tag
 from crumbwise.services.nearest_venues import Area, Criteria, find_nearest_venues
 from crumbwise.services.venue_filters import VenueFilters, build_tag_query
+from crumbwise.services.venue_rows import VenueRow
 from crumbwise.services.venue_summaries import summarize_result
 
 SUGGESTION_COUNT = 3
@@ -27,7 +26,7 @@ def suggest_venues(lat: float, lng: float, filters: VenueFilters) -> list[dict[s
     now = get_now()
     area = Area(lat, lng, SUGGESTION_RADIUS_METERS)
     open_states = [OpenState.OPEN] if filters.open_now else [OpenState.OPEN, OpenState.UNKNOWN]
-    rows: list[Row[Any]] = []
+    rows: list[VenueRow] = []
     for open_state, guidance in product(open_states, SUGGESTED_GUIDANCE):
         criteria = _build_criteria(filters, open_state, guidance)
         rows += find_nearest_venues(area, criteria, SUGGESTION_COUNT - len(rows), now)

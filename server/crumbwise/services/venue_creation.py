@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Mapping
 from typing import Any
 
-from sqlalchemy import Row, func, select
+from sqlalchemy import func, select
 
 from crumbwise.clock import get_now
 from crumbwise.errors import ApiError
@@ -13,17 +13,15 @@ from crumbwise.models.user import User
 from crumbwise.models.venue import Venue
 from crumbwise.services.abusive_text import reject_abusive_text
 from crumbwise.services.duplicates import are_names_similar
-from crumbwise.services.nearest_venues import DISTANCE, IS_WITHIN_RADIUS
 from crumbwise.services.user_locks import lock_user
 from crumbwise.services.venue_editing import apply_venue_changes
 from crumbwise.services.venue_lookup import get_venue
-from crumbwise.services.venue_summaries import SUMMARY_COLUMNS, summarize_result
+from crumbwise.services.venue_rows import IS_WITHIN_RADIUS, SELECT_NEAREST_ROWS, VenueRow
+from crumbwise.services.venue_summaries import summarize_result
 
 DUPLICATE_RADIUS_METERS = 50
 CREATION_LOCK_NAME = "venue_creation"
 EMPTY_VALUES: tuple[object, ...] = (None, "", [])
-
-SELECT_RESULTS = select(*SUMMARY_COLUMNS, DISTANCE.label("distance"))
 
 
 class DuplicateVenueError(ApiError):
@@ -55,13 +53,13 @@ def create_venue(
     return venue, True
 
 
-def find_duplicates(name: str, lat: float, lng: float) -> list[Row[Any]]:
+def find_duplicates(name: str, lat: float, lng: float) -> list[VenueRow]:
     """Return the searchable venues within 50 m whose names resemble `name`, nearest first."""
     rows = db.session.execute(
-        SELECT_RESULTS.where(Venue.closed_at.is_(None), IS_WITHIN_RADIUS).order_by("distance"),
+        SELECT_NEAREST_ROWS.where(Venue.closed_at.is_(None), IS_WITHIN_RADIUS),
         {"lat": lat, "lng": lng, "radius": DUPLICATE_RADIUS_METERS},
     )
-    return [row for row in rows if are_names_similar(name, row.name)]
+    return [VenueRow(*row) for row in rows if are_names_similar(name, row.name)]
 
 
 def _reject_duplicate(venue: Venue) -> None:
@@ -71,11 +69,12 @@ def _reject_duplicate(venue: Venue) -> None:
         raise DuplicateVenueError(matches=[summarize_result(row, now) for row in rows])
 
 
-def _find_same_map_point(venue: Venue) -> list[Row[Any]]:
+def _find_same_map_point(venue: Venue) -> list[VenueRow]:
     if venue.osm_id is None:
         return []
     existing_id = db.session.scalar(
         select(func.coalesce(Venue.merged_into_id, Venue.id)).where(Venue.osm_id == venue.osm_id)
     )
     position = {"lat": venue.lat, "lng": venue.lng}
-    return list(db.session.execute(SELECT_RESULTS.where(Venue.id == existing_id), position))
+    rows = db.session.execute(SELECT_NEAREST_ROWS.where(Venue.id == existing_id), position)
+    return [VenueRow(*row) for row in rows]

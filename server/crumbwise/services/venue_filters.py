@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import bindparam, cast
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from crumbwise.models.enums import DietaryTag, Guidance, MealType
@@ -22,7 +22,7 @@ RANKED_GUIDANCE = (
     Guidance.HIGHER_RISK,
 )
 
-MATCHES_TAG_QUERY = Venue.filter_tags.bool_op("@@")(cast(bindparam("tag_query"), TSQUERY))
+MATCHES_TAG_QUERY = Venue.filter_tags.bool_op("@@")(bindparam("tag_query", type_=TSQUERY))
 
 
 @dataclass(frozen=True)

@@ -6,7 +6,6 @@ from datetime import datetime
 from typing import Any
 
 from rapidfuzz import fuzz
-from sqlalchemy import Row
 
 from crumbwise.clock import get_now
 from crumbwise.models.enums import OpenState
@@ -14,12 +13,12 @@ from crumbwise.pagination import Page, build_page, decode_cursor
 from crumbwise.services.nearest_venues import (
     Area,
     Criteria,
-    SortKey,
     find_nearest_venues,
     get_sort_key,
 )
 from crumbwise.services.text import normalize_text
 from crumbwise.services.venue_filters import VenueFilters, build_tag_query
+from crumbwise.services.venue_rows import VenueRow
 from crumbwise.services.venue_summaries import summarize_result
 
 MAX_QUERY_WORD_COUNT = 6
@@ -34,7 +33,7 @@ def search_by_distance(
     area: Area, filters: VenueFilters, limit: int, cursor: str | None
 ) -> Page[dict[str, Any]]:
     now = get_now()
-    after = SortKey(*decode_cursor(cursor, float, uuid.UUID)) if cursor else None
+    after = decode_cursor(cursor, float, uuid.UUID) if cursor else None
     rows = find_nearest_venues(area, _build_criteria(filters), limit + 1, now, after)
     page = build_page(rows, limit, get_sort_key)
     return Page([summarize_result(row, now) for row in page.items], page.next_cursor)
@@ -63,12 +62,12 @@ def _build_criteria(filters: VenueFilters) -> Criteria:
 
 def _find_literal_matches(
     area: Area, criteria: Criteria, words: tuple[str, ...], now: datetime
-) -> list[Row[Any]]:
+) -> list[VenueRow]:
     """Rank the whole name first, then matches at the starts of words, each by distance."""
     rows = find_nearest_venues(area, criteria._replace(substrings=words), NAME_CANDIDATE_COUNT, now)
     whole_name = " ".join(words)
 
-    def rank_row(row: Row[Any]) -> tuple[bool, bool]:
+    def rank_row(row: VenueRow) -> tuple[bool, bool]:
         starts_words = all(f" {word}" in f" {row.search_name}" for word in words)
         return row.search_name != whole_name, not starts_words
 
@@ -77,7 +76,7 @@ def _find_literal_matches(
 
 def _find_typo_matches(
     area: Area, criteria: Criteria, words: Sequence[str], now: datetime
-) -> list[Row[Any]]:
+) -> list[VenueRow]:
     """Take candidates by trigrams, which the index holds, and rank them by edit distance."""
     long_words = tuple(word for word in words if len(word) >= MIN_TYPO_WORD_LENGTH)
     if not long_words:
@@ -86,7 +85,7 @@ def _find_typo_matches(
     criteria = criteria._replace(substrings=short_words, similar_words=long_words)
     rows = find_nearest_venues(area, criteria, NAME_CANDIDATE_COUNT, now)
 
-    def measure_similarity(row: Row[Any]) -> float:
+    def measure_similarity(row: VenueRow) -> float:
         return min(fuzz.partial_ratio(word, f" {row.search_name} ") for word in long_words)
 
     matches = [row for row in rows if measure_similarity(row) >= MIN_TYPO_SIMILARITY_PERCENT]

@@ -7,49 +7,16 @@ dump a page as PostgreSQL takes to find it.
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Row
-
 from crumbwise.models.enums import MealType
 from crumbwise.models.venue import Venue
 from crumbwise.services.opening_hours import CLOSED_STATUS, get_open_status
+from crumbwise.services.venue_rows import VenueRow
 
 DELETED_USER_ID = "deleted"
 IMPORT_SOURCE_ID = "openstreetmap"
 
-SUMMARY_COLUMNS = (
-    Venue.id,
-    Venue.osm_id,
-    Venue.name,
-    Venue.category,
-    Venue.cuisines,
-    Venue.meal_types,
-    Venue.reported_meal_types,
-    Venue.dietary_tags,
-    Venue.lat,
-    Venue.lng,
-    Venue.address,
-    Venue.country_code,
-    Venue.is_imported,
-    Venue.created_by_id,
-    Venue.created_at,
-    Venue.guidance,
-    Venue.info_level,
-    Venue.report_count,
-    Venue.contributor_count,
-    Venue.last_report_at,
-    Venue.dedicated_gf_claim_count,
-    Venue.cautions,
-    Venue.opening_hours,
-    Venue.weekly_hours,
-    Venue.time_zone,
-    Venue.phone,
-    Venue.website,
-    Venue.closed_at,
-)
 
-
-def summarize_venue(venue: Venue | Row[Any], now: datetime) -> dict[str, Any]:
-    """Describe a `Venue`, or a row of `SUMMARY_COLUMNS`."""
+def summarize_venue(venue: Venue | VenueRow, now: datetime) -> dict[str, Any]:
     is_closed = venue.closed_at is not None
     open_state, next_change_at = CLOSED_STATUS if is_closed else get_open_status(venue, now)
     return {
@@ -85,8 +52,7 @@ def summarize_venue(venue: Venue | Row[Any], now: datetime) -> dict[str, Any]:
     }
 
 
-def summarize_result(row: Row[Any], now: datetime) -> dict[str, Any]:
-    """Describe a row of `SUMMARY_COLUMNS` and `distance`."""
+def summarize_result(row: VenueRow, now: datetime) -> dict[str, Any]:
     summary = summarize_venue(row, now)
     summary["distanceMeters"] = round(row.distance)
     return summary
