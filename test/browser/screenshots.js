@@ -18,6 +18,8 @@ const { launchChromium } = require('./support/chromium');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const SCENES_DIRECTORY = path.join(ROOT_DIRECTORY, 'test/browser/scenes');
 const ANIMATION_DURATION_MS = 700;
+// Reduced motion keeps a screenshot from catching an entrance animation halfway.
+const DEVICE_OPTIONS = { deviceScaleFactor: 2, reducedMotion: 'reduce' };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 function loadScenes(namePattern) {
@@ -46,7 +48,7 @@ function listVariants(scene, language) {
 async function captureVariant(browser, scene, variant) {
   let app;
   await scene.show(async (options) => {
-    app = await openApp(browser, { deviceScaleFactor: 2, ...options, ...variant.options });
+    app = await openApp(browser, { ...DEVICE_OPTIONS, ...options, ...variant.options });
     return app;
   });
   for (const [colorScheme, suffix] of Object.entries(variant.suffixes)) {

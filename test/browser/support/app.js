@@ -5,6 +5,8 @@ const { createTranslator } = require('./translator');
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const ACTION_TIMEOUT_MS = 30_000;
+// A page that `setOffline` served has no loopback address, so it needs local network access.
+const PERMISSIONS = ['clipboard-read', 'clipboard-write', 'local-network-access'];
 
 function buildStorageState({ account, isOnboarded, language }) {
   const settings = {
@@ -32,13 +34,19 @@ function buildStorageState({ account, isOnboarded, language }) {
  */
 async function openApp(browser, options = {}) {
   const { account, position = DEMO_POSITION, path = '/', isOnboarded = true, beforeLoad } = options;
-  const { language = 'en', viewport = PHONE_VIEWPORT, deviceScaleFactor = 1 } = options;
+  const {
+    language = 'en',
+    viewport = PHONE_VIEWPORT,
+    deviceScaleFactor = 1,
+    reducedMotion,
+  } = options;
   const context = await browser.newContext({
     viewport,
     deviceScaleFactor,
+    reducedMotion,
     hasTouch: true,
     locale: 'en-IE',
-    permissions: ['clipboard-read', 'clipboard-write', ...(position ? ['geolocation'] : [])],
+    permissions: position ? [...PERMISSIONS, 'geolocation'] : PERMISSIONS,
     geolocation: position ? { latitude: position.lat, longitude: position.lng } : undefined,
     storageState: buildStorageState({ account, isOnboarded, language }),
   });
