@@ -24,8 +24,9 @@ def pbf_content(tmp_path):
     return path.read_bytes()
 
 
-def test_imports_a_node_from_a_pbf_file(import_file, pbf_content):
-    import_file("import-osm", "extract.osm.pbf", pbf_content)
+@pytest.mark.parametrize("file_name", ["extract.osm.pbf", "EXTRACT.PBF", "v1.2 (1).osm.pbf"])
+def test_imports_a_node_from_a_pbf_file(import_file, pbf_content, file_name):
+    import_file("import-osm", file_name, pbf_content)
 
     assert list_points() == [("node/1", "Aino", 60.17, 24.94)]
 

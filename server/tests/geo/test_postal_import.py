@@ -29,8 +29,17 @@ def list_codes():
         f"\n{DRESDEN}\t\t\n{COLOGNE}\n",
         DRESDEN + COLOGNE.removesuffix("\n"),
         (DRESDEN + COLOGNE).replace("\t", " \t "),
+        (DRESDEN + COLOGNE).replace("ö", "o\u0308"),
     ],
-    ids=["plain", "CRLF", "byte order mark", "empty rows", "no final line end", "padded cells"],
+    ids=[
+        "plain",
+        "CRLF",
+        "byte order mark",
+        "empty rows",
+        "no final line end",
+        "padded cells",
+        "NFD",
+    ],
 )
 def test_imports_a_dump(import_dump, content):
     result = import_dump(content)

@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Double, Row, func, select
+from sqlalchemy import Double, Row, Text, all_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
-from crumbwise.extensions import db
 from crumbwise.models.map_point import MapPoint
 from crumbwise.models.venue import Venue
-from crumbwise.services.nearest_venues import CONFIGURE_FILTERED_SCAN, ORIGIN
+from crumbwise.services.search_pool import fetch_search_rows
 from crumbwise.services.text import normalize_text
+from crumbwise.services.venue_rows import ORIGIN
 
 BROWSING_RADIUS_METERS = 5_000
 NAME_SEARCH_RADIUS_METERS = 25_000
@@ -22,27 +23,42 @@ VENUE_ID = (
     .label("venue_id")
 )
 POINT_COLUMNS = [column for column in MapPoint.__table__.c if column.name != "location"]
-SELECT_NEAREST_POINTS = select(*POINT_COLUMNS, DISTANCE, VENUE_ID).order_by(DISTANCE)
+IS_IN_NAME_SEARCH_RADIUS = func.ST_DWithin(
+    MapPoint.location, ORIGIN, NAME_SEARCH_RADIUS_METERS, False
+)
+SEARCH_NAME = bindparam("search_name", type_=Text)
+
+SELECT_NEAREST = (
+    select(*POINT_COLUMNS, DISTANCE, VENUE_ID).order_by(DISTANCE).limit(bindparam("limit"))
+)
+# The index cannot evaluate LIKE ALL, so it gets the longest word as a condition of its own.
+SELECT_LITERAL_MATCHES = SELECT_NEAREST.where(
+    IS_IN_NAME_SEARCH_RADIUS,
+    MapPoint.search_name.like(bindparam("longest_pattern")),
+    MapPoint.search_name.like(all_(bindparam("patterns", type_=ARRAY(Text)))),
+)
+SELECT_TYPO_MATCHES = SELECT_NEAREST.where(
+    IS_IN_NAME_SEARCH_RADIUS,
+    MapPoint.search_name.bool_op("%>")(SEARCH_NAME),
+    func.word_similarity(SEARCH_NAME, MapPoint.search_name) >= MIN_TYPO_SIMILARITY,
+)
 
 
 def find_nearby_points(lat: float, lng: float, query: str, limit: int) -> Sequence[Row[Any]]:
     """Return the nearest points whose names contain every word of `query`, or else resemble it."""
-
-    def fetch_points(*conditions: ColumnElement[bool]) -> Sequence[Row[Any]]:
-        statement = SELECT_NEAREST_POINTS.where(*conditions).limit(limit)
-        return db.session.execute(statement, {"lat": lat, "lng": lng}).all()
-
+    parameters = {"lat": lat, "lng": lng, "limit": limit}
     if not query:
-        return [row for row in fetch_points() if row.distance_meters <= BROWSING_RADIUS_METERS]
+        rows = fetch_search_rows(SELECT_NEAREST, parameters)
+        return [row for row in rows if row.distance_meters <= BROWSING_RADIUS_METERS]
+
     search_name = normalize_text(query)
     if not search_name:
         return []
-
-    db.session.execute(CONFIGURE_FILTERED_SCAN)
-    is_in_range = func.ST_DWithin(MapPoint.location, ORIGIN, NAME_SEARCH_RADIUS_METERS, False)
-    contains_words = [MapPoint.search_name.like(f"%{word}%") for word in search_name.split()]
-    return fetch_points(is_in_range, *contains_words) or fetch_points(
-        is_in_range,
-        MapPoint.search_name.bool_op("%>")(search_name),
-        func.word_similarity(search_name, MapPoint.search_name) >= MIN_TYPO_SIMILARITY,
+    patterns = [f"%{word}%" for word in search_name.split()]
+    literal_matches = fetch_search_rows(
+        SELECT_LITERAL_MATCHES,
+        {**parameters, "patterns": patterns, "longest_pattern": max(patterns, key=len)},
+    )
+    return literal_matches or fetch_search_rows(
+        SELECT_TYPO_MATCHES, {**parameters, "search_name": search_name}
     )

@@ -75,10 +75,11 @@ def _locate_relations(
 
 
 def _read_file(path: Path, element_type: Any, *filters: Any) -> Iterator[Any]:
-    processor = osmium.FileProcessor(path, element_type)
-    for element_filter in filters:
-        processor.with_filter(element_filter)
+    file_format = "".join(path.suffixes[-2:]).lower()
     try:
+        processor = osmium.FileProcessor(osmium.io.File(path, file_format), element_type)
+        for element_filter in filters:
+            processor.with_filter(element_filter)
         yield from processor
     except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
         raise InvalidFileError(

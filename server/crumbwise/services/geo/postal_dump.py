@@ -2,6 +2,7 @@
 
 import math
 import re
+import unicodedata
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Mapping
 from statistics import median
@@ -78,7 +79,7 @@ def _merge_localities(localities: list[PostalRow], populations: Mapping[TownKey,
 
 
 def _parse_line(line: str) -> PostalRow | None:
-    fields = [field.strip() for field in line.split("\t")]
+    fields = [field.strip() for field in unicodedata.normalize("NFC", line).split("\t")]
     if len(fields) < COLUMN_COUNT or any(fields[COLUMN_COUNT:]):
         raise ValueError(
             f"has {len(fields)} tab-separated columns instead of {COLUMN_COUNT}: "

@@ -4,14 +4,19 @@ from collections import Counter
 from collections.abc import Sequence
 from enum import StrEnum
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy.orm import aliased
 from tqdm import tqdm
 
 from crumbwise.extensions import db
 from crumbwise.models.map_point import MapPoint
 from crumbwise.models.venue import Venue
 from crumbwise.services.geo.bulk_load import analyze_table
-from crumbwise.services.venue_creation import CREATION_LOCK_NAME, find_duplicates
+from crumbwise.services.venue_creation import (
+    CREATION_LOCK_NAME,
+    DUPLICATE_RADIUS_METERS,
+    find_duplicates,
+)
 from crumbwise.services.venue_editing import set_venue_fields
 
 # Each batch is one transaction, for which a diner who adds a venue has to wait.
@@ -42,10 +47,15 @@ def sync_venues(osm_ids: Sequence[str]) -> Counter[SyncOutcome]:
     """Update the venue of each map point in `osm_ids`, or create it if there is none."""
     outcome_counts: Counter[SyncOutcome] = Counter()
     with tqdm(desc="Venues", total=len(osm_ids), unit=" venues") as progress:
-        for start in range(0, len(osm_ids), BATCH_SIZE):
+        for batch_number, start in enumerate(range(0, len(osm_ids), BATCH_SIZE), start=1):
             outcomes = _sync_batch(osm_ids[start : start + BATCH_SIZE])
             outcome_counts.update(outcomes)
             progress.update(len(outcomes))
+            # With the statistics of an empty table, each duplicate check would read every venue.
+            is_power_of_two = batch_number.bit_count() == 1
+            if is_power_of_two:
+                analyze_table(Venue.__tablename__)
+            db.session.commit()
     analyze_table(Venue.__tablename__)
     db.session.commit()
     return outcome_counts
@@ -61,20 +71,30 @@ def _sync_batch(osm_ids: Sequence[str]) -> list[SyncOutcome]:
         .execution_options(populate_existing=True)
     )
     venues_by_osm_id = {venue.osm_id: venue for venue in venues}
-    points = db.session.scalars(
-        select(MapPoint)
+    points = db.session.execute(
+        select(MapPoint, _build_neighbor_condition(osm_ids))
         .where(MapPoint.osm_id.in_(osm_ids))
         .order_by(MapPoint.osm_id)
         .execution_options(populate_existing=True)
     )
-    outcomes = [
+    return [
         _update_venue(venues_by_osm_id[point.osm_id], point)
         if point.osm_id in venues_by_osm_id
-        else _create_venue(point)
-        for point in points.all()
+        else _create_venue(point, has_neighbor)
+        for point, has_neighbor in points.all()
     ]
-    db.session.commit()
-    return outcomes
+
+
+def _build_neighbor_condition(osm_ids: Sequence[str]) -> ColumnElement[bool]:
+    """Whether a venue or another point of the batch is close enough to be a point's duplicate."""
+    other_point = aliased(MapPoint)
+    return exists().where(
+        func.ST_DWithin(Venue.location, MapPoint.location, DUPLICATE_RADIUS_METERS, False)
+    ) | exists().where(
+        func.ST_DWithin(other_point.location, MapPoint.location, DUPLICATE_RADIUS_METERS, False),
+        other_point.osm_id.in_(osm_ids),
+        other_point.osm_id != MapPoint.osm_id,
+    )
 
 
 def _update_venue(venue: Venue, point: MapPoint) -> SyncOutcome:
@@ -87,11 +107,10 @@ def _update_venue(venue: Venue, point: MapPoint) -> SyncOutcome:
     return SyncOutcome.UPDATED if changes else SyncOutcome.UNCHANGED
 
 
-def _create_venue(point: MapPoint) -> SyncOutcome:
-    if find_duplicates(point.name, point.lat, point.lng):
+def _create_venue(point: MapPoint, has_neighbor: bool) -> SyncOutcome:
+    if has_neighbor and find_duplicates(point.name, point.lat, point.lng):
         return SyncOutcome.DUPLICATE
     venue = Venue(osm_id=point.osm_id, is_imported=True)
     set_venue_fields(venue, {name: getattr(point, name) for name in IMPORTED_FIELD_NAMES})
     db.session.add(venue)
-    db.session.flush()
     return SyncOutcome.CREATED
