@@ -3,9 +3,11 @@ import { BOLD_FONT, buildNameExpression, MEDIUM_FONT } from './labels';
 
 export const WORLD_SOURCE = 'world';
 export const STREET_SOURCE = 'streets';
+export const MAJOR_ROAD_LAYER = `${STREET_SOURCE}-major-roads`;
 
-const WORLD_MAX_ZOOM = 6;
+export const STREET_MIN_ZOOM = 7;
 const SCHEMA_MAX_ZOOM = 14;
+const CASING_WIDTH = 1.5;
 
 const PLACE_NAME = buildNameExpression(['coalesce', ['get', 'name:latin'], '']);
 
@@ -55,6 +57,8 @@ function buildTownLabels(source, colors) {
   const layout = {
     'symbol-sort-key': ['coalesce', ['get', 'rank'], 99],
     'text-font': BOLD_FONT,
+    // Clear of the position marker, which often stands on the town's own coordinates.
+    'text-offset': [0, 1.4],
     'text-padding': 12,
     'text-size': ['match', ['get', 'class'], 'city', 14, 12],
   };
@@ -122,6 +126,16 @@ function buildStreetLayers(colors) {
     ),
     ...ROAD_GROUPS.map(({ id, classes, minzoom, widths }) =>
       buildRoadLayer(
+        `${id}-road-casings`,
+        buildLine(
+          colors.building,
+          widths.map((width) => width + CASING_WIDTH),
+          { filter: selectRoads(...classes), minzoom },
+        ),
+      ),
+    ),
+    ...ROAD_GROUPS.map(({ id, classes, minzoom, widths }) =>
+      buildRoadLayer(
         `${id}-roads`,
         buildLine(colors.road, widths, { filter: selectRoads(...classes), minzoom }),
       ),
@@ -133,6 +147,7 @@ function buildStreetLayers(colors) {
         colors,
         {
           'symbol-placement': 'line',
+          'symbol-spacing': 110,
           'text-size': ['interpolate', ['linear'], ['zoom'], 15, 10, 18, 13],
         },
         { filter: ['!', hasClass('path', 'rail', 'transit', 'service')], minzoom: 13.5 },
@@ -158,20 +173,24 @@ function buildStreetLayers(colors) {
 export function buildBaseSources({ apiUrl }) {
   const tiles = [`${apiUrl}/tiles/{z}/{x}/{y}.pbf`];
   return {
-    [WORLD_SOURCE]: { type: 'vector', tiles, maxzoom: WORLD_MAX_ZOOM },
+    [WORLD_SOURCE]: { type: 'vector', tiles, maxzoom: STREET_MIN_ZOOM - 1 },
     [STREET_SOURCE]: {
       type: 'vector',
       tiles,
-      minzoom: WORLD_MAX_ZOOM + 1,
+      minzoom: STREET_MIN_ZOOM,
       maxzoom: SCHEMA_MAX_ZOOM,
     },
   };
 }
 
-export function buildBaseLayers({ appearance: { colors }, hasStreetDetail }) {
+export function buildBaseLayers({ appearance: { colors }, streetCoverage }) {
+  const limitZoom = (layer) => ({
+    ...layer,
+    maxzoom: Math.min(layer.maxzoom ?? Infinity, streetCoverage.worldMaxZoom),
+  });
   return [
     { id: 'land', type: 'background', paint: { 'background-color': colors.land } },
-    ...(hasStreetDetail ? [] : buildWorldLayers(colors)),
+    ...buildWorldLayers(colors).map(limitZoom),
     ...buildStreetLayers(colors),
   ];
 }

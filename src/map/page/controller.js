@@ -4,12 +4,11 @@ import { MapEvent } from '../protocol';
 import { STREET_SOURCE, WORLD_SOURCE } from './baseLayers';
 import { getCameraOptions } from './camera';
 import { drawPinImage, PIN_PIXEL_RATIO } from './pinImage';
+import { INITIAL_STREET_COVERAGE, measureStreetCoverage } from './streetCoverage';
 import { buildStyle } from './style';
 import { CLUSTER_LAYER, PIN_LAYER, VENUE_SOURCE } from './venueLayers';
 
 const MAX_ZOOM = 19;
-/** From this zoom on, a diner expects streets and the world outline is too coarse to draw. */
-const STREET_DETAIL_ZOOM = 12;
 const TAP_TOLERANCE_PIXELS = 6;
 const PIN_OVERLAP_PIXELS = 10;
 
@@ -24,7 +23,8 @@ function toCoordinates({ lat, lng }) {
  * @param {(type: string, payload?: object) => void} emitEvent
  */
 export async function createMapController(initialState, emitEvent) {
-  let state = { ...initialState, hasStreetDetail: false };
+  let state = { ...initialState, streetCoverage: INITIAL_STREET_COVERAGE };
+  let hasUserMoved = false;
 
   const map = new maplibregl.Map({
     container: 'map',
@@ -57,12 +57,12 @@ export async function createMapController(initialState, emitEvent) {
   }
 
   function checkStreetDetail() {
-    const isStreetZoom = map.getZoom() >= STREET_DETAIL_ZOOM;
-    const hasStreetDetail =
-      isStreetZoom &&
-      map.querySourceFeatures(STREET_SOURCE, { sourceLayer: 'transportation' }).length > 0;
-    if (hasStreetDetail !== state.hasStreetDetail) updateStyle({ hasStreetDetail });
-    emitEvent(MapEvent.STREET_DETAIL_CHANGE, { isMissing: isStreetZoom && !hasStreetDetail });
+    const streetCoverage = measureStreetCoverage(map, state.streetCoverage);
+    // Each style update ends in another idle event, so an unchanged value must not cause one.
+    if (streetCoverage.worldMaxZoom !== state.streetCoverage.worldMaxZoom) {
+      updateStyle({ streetCoverage });
+    }
+    emitEvent(MapEvent.STREET_DETAIL_CHANGE, { isMissing: streetCoverage.isMissing });
   }
 
   async function expandCluster({ properties, geometry }, originalEvent) {
@@ -96,6 +96,9 @@ export async function createMapController(initialState, emitEvent) {
   map.on('styleimagemissing', ({ id }) => {
     map.addImage(id, drawPinImage(id, state.appearance), { pixelRatio: PIN_PIXEL_RATIO });
   });
+  map.on('movestart', ({ originalEvent }) => {
+    if (originalEvent) hasUserMoved = true;
+  });
   map.on('moveend', emitViewport);
   map.on('idle', checkStreetDetail);
   map.on('click', handleClick);
@@ -113,8 +116,10 @@ export async function createMapController(initialState, emitEvent) {
     updateState(changes) {
       updateStyle(changes);
       if (changes.insets) map.setPadding(changes.insets);
-      if (changes.camera) {
-        const options = getCameraOptions(map, changes.camera);
+      // setPadding cancels an animation, so the camera is applied again after it.
+      if (changes.camera || (changes.insets && !hasUserMoved)) {
+        hasUserMoved = false;
+        const options = getCameraOptions(map, state.camera);
         // An animation across a distance would request every tile on the way.
         map.easeTo({ ...options, animate: map.getBounds().contains(options.center) });
       }

@@ -5,7 +5,7 @@ import { buildVenueLayers, buildVenueSources } from './venueLayers';
 /**
  * The whole map as a function of its state. With no `glyphs`, MapLibre draws labels in CSS fonts.
  *
- * @param {import('../protocol').MapState & {hasStreetDetail: boolean}} state
+ * @param {import('../protocol').MapState & {streetCoverage: import('./streetCoverage').StreetCoverage}} state
  * @returns {import('maplibre-gl').StyleSpecification}
  */
 export function buildStyle(state) {

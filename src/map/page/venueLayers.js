@@ -6,7 +6,7 @@ export const PIN_LAYER = 'pins';
 export const CLUSTER_LAYER = 'clusters';
 
 const USER_SOURCE = 'user';
-const NAME_MIN_ZOOM = 15.5;
+const NAME_MIN_ZOOM = 15;
 
 const COUNT = ['get', 'count'];
 const IS_CLUSTER = ['!', ['has', 'id']];
@@ -35,7 +35,7 @@ export function buildVenueSources({ appearance, pins, clusters, userPosition }) 
       clusterMaxZoom: 16,
       clusterMinPoints: 3,
       clusterProperties: { count: ['+', COUNT] },
-      clusterRadius: 36,
+      clusterRadius: 48,
     },
     [USER_SOURCE]: {
       type: 'geojson',
@@ -76,9 +76,9 @@ export function buildVenueLayers({ appearance: { colors }, selectedId }) {
         'text-anchor': 'top',
         'text-field': buildNameExpression(''),
         'text-font': BOLD_FONT,
-        'text-max-width': 9,
+        'text-max-width': 8,
         'text-offset': [0, 0.6],
-        'text-size': 12,
+        'text-size': 11,
       },
       paint: { 'text-color': colors.text, 'text-halo-color': colors.land, 'text-halo-width': 1.5 },
     },

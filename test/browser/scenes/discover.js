@@ -7,6 +7,13 @@ const LONG_NAME =
 
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
+async function drag(page, from, to) {
+  await page.mouse.move(...from);
+  await page.mouse.down();
+  await page.mouse.move(...to, { steps: 8 });
+  await page.mouse.up();
+}
+
 async function openDiscover(openApp, options) {
   const app = await openApp(options);
   await waitForMap(app.page);
@@ -49,13 +56,26 @@ module.exports = [
     },
   },
   {
+    name: 'collapsed',
+    async show(openApp) {
+      const { page } = await openDiscover(openApp);
+      await drag(page, [195, 466], [195, 700]);
+    },
+  },
+  {
+    name: 'overlapping-pins',
+    async show(openApp) {
+      const position = await createVenuesAtOnePosition([LONG_NAME, 'Outback Grill']);
+      const { page, t } = await openDiscover(openApp, { position });
+      await page.mouse.click(195, 246);
+      await page.getByText(t('discover.map.overlappingPins', { count: 2 })).waitFor();
+    },
+  },
+  {
     name: 'search-this-area',
     async show(openApp) {
       const { page, t } = await openDiscover(openApp);
-      await page.mouse.move(300, 300);
-      await page.mouse.down();
-      await page.mouse.move(220, 340, { steps: 5 });
-      await page.mouse.up();
+      await drag(page, [300, 300], [220, 340]);
       await page.getByRole('button', { name: t('discover.map.searchArea') }).waitFor();
     },
   },
