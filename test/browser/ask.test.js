@@ -3,6 +3,7 @@ const { test } = require('node:test');
 
 const { callApi, createEmail, readCode } = require('./support/api');
 const { setOffline } = require('./support/app');
+const { PREVIEW_URL } = require('./support/environment');
 const { createDisputedPizzeria } = require('./support/pizzeria');
 const { setUpBrowser } = require('./support/setUpBrowser');
 
@@ -55,9 +56,9 @@ test("a guest's noted answer reaches the published report across a sign-in", asy
 });
 
 test('the draft and the dining card open offline after a restart', async () => {
-  const { page } = await openAskVenue();
+  const { page, venue } = await openAskVenue();
   await setOffline(page, true);
-  await page.reload();
+  await page.goto(`${PREVIEW_URL}/venues/${venue.id}`);
 
   await page.getByRole('button', { name: 'Ask venue' }).click();
   await page.getByText(DISPUTE_BADGE).waitFor();
