@@ -63,16 +63,16 @@ export function useSavedVenueIds() {
 }
 
 /**
- * Returns the cached venues among `venueIds` at once, and refreshes the stale ones.
+ * Returns the cached venues among `venueIds` at once, and refreshes those older than `maxAgeMs`.
  *
  * @param {string[]} venueIds Must keep its identity between renders.
  */
-export function useSavedVenues(venueIds) {
+export function useSavedVenues(venueIds, { maxAgeMs = STALE_TIME_MS } = {}) {
   const queryClient = useQueryClient();
   const reader = useMemo(() => createVenueReader(queryClient, venueIds), [queryClient, venueIds]);
   const states = useSyncExternalStore(reader.subscribe, reader.getSnapshot);
   const snapshots = seenVenuesStore.useStore(({ data }) => data.snapshots);
-  const { error, isFetching, refetch } = useVenueLoader(venueIds, { maxAgeMs: STALE_TIME_MS });
+  const { error, isFetching, refetch } = useVenueLoader(venueIds, { maxAgeMs });
 
   /** @type {Map<string, SavedVenue>} */
   const venuesById = useMemo(

@@ -56,11 +56,12 @@ export function findLatestQuery(queryClient, prefix) {
   return findQueriesNewestFirst(queryClient, [prefix])[0] ?? null;
 }
 
+const listPageItems = (data) => (data.pages ?? [data]).flatMap((page) => page.items ?? []);
+
 /** Returns the newest copy of a venue in cached search results and suggestions, or null. */
 export function findListedVenue(queryClient, venueId) {
   for (const { data, dataUpdatedAt } of findQueriesNewestFirst(queryClient, VENUE_PAGE_KEYS)) {
-    const venues = (data.pages ?? [data]).flatMap((page) => page.items ?? []);
-    const match = venues.find((venue) => venue.id === venueId && 'cautions' in venue);
+    const match = listPageItems(data).find((venue) => venue.id === venueId && 'cautions' in venue);
     if (match) {
       // The distance belongs to the search, not to the venue.
       const { distanceMeters, ...venue } = match;
@@ -68,4 +69,17 @@ export function findListedVenue(queryClient, venueId) {
     }
   }
   return null;
+}
+
+/** Returns each cached venue once: the viewed and saved ones, then those of search results. */
+export function listCachedVenues(queryClient) {
+  const details = findQueriesNewestFirst(queryClient, [['venue']]).map(({ data }) => data);
+  const listings = findQueriesNewestFirst(queryClient, VENUE_PAGE_KEYS).flatMap(({ data }) =>
+    listPageItems(data),
+  );
+  const venuesById = new Map();
+  for (const { distanceMeters, ...venue } of [...details, ...listings]) {
+    if (!venuesById.has(venue.id)) venuesById.set(venue.id, venue);
+  }
+  return [...venuesById.values()];
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +12,6 @@ import { ListDialog } from './ListDialog';
 export function AddToListButton({ venue }) {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
-  const isFocused = useIsFocused();
   const { requireFreeSlot } = useListLimit();
   /** @type {['sheet' | 'dialog' | null, Function]} */
   const [modal, setModal] = useState(null);
@@ -29,7 +27,7 @@ export function AddToListButton({ venue }) {
         label={t('saved.addToList')}
         onPress={() => requireSignIn(() => setModal('sheet'))}
       />
-      {modal === 'sheet' && isFocused && (
+      {modal === 'sheet' && (
         <AddToListSheet
           venue={venue}
           onNewList={() => requireFreeSlot(() => setModal('dialog'))}

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -19,7 +18,6 @@ import { ListIconPicker } from './ListIconPicker';
  */
 export function ListDialog({ list, venueId, onClose }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { name: list?.name ?? '', icon: list?.icon ?? null },
   });
@@ -41,7 +39,7 @@ export function ListDialog({ list, venueId, onClose }) {
 
   return (
     <Dialog
-      visible={isFocused}
+      visible
       // A stray tap on the scrim must not lose what was typed; Cancel discards it.
       onClose={isDirty ? Keyboard.dismiss : onClose}
       title={list ? t('saved.editor.editTitle') : t('saved.newList')}

@@ -10,7 +10,7 @@ import { useStyles } from '../../theme';
 import { getRefusalMessage, showErrorToast } from '../../utils/errors';
 
 /** Says why the server refused a submission, and offers the choices that a duplicate leaves. */
-export function RefusalDetails({ submission: { key, payload, venueName, refusal } }) {
+export function RefusalDetails({ submission: { key, refusal } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
@@ -22,14 +22,9 @@ export function RefusalDetails({ submission: { key, payload, venueName, refusal 
         {getRefusalMessage(refusal, t)}
       </AppText>
       {reportId && (
-        <Button
-          size="small"
-          variant="secondary"
-          label={t('queue.editExisting')}
-          onPress={() =>
-            navigation.navigate('AddExperience', { venueId: payload.venueId, venueName, reportId })
-          }
-        />
+        <AppText variant="small" color="textMuted">
+          {t('queue.duplicateReportHint')}
+        </AppText>
       )}
       {matches.map((venue) => (
         <VenueCard

@@ -28,6 +28,9 @@ import { KeepOfflineCard } from './KeepOfflineCard';
 import { SortableLists } from './SortableLists';
 import { useListRefresh } from './useListRefresh';
 
+// The overview covers every saved venue, so it refreshes less often than an open list.
+const OVERVIEW_MAX_AGE_MS = 5 * 60_000;
+
 /** The Saved tab of a signed-in user. */
 export function SavedLists() {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ export function SavedLists() {
   const { syncedAt, syncError } = useListSyncState();
   const { customListCount, isAtMaximum, requireFreeSlot } = useListLimit();
   const venueIds = useSavedVenueIds();
-  const savedVenues = useSavedVenues(venueIds);
+  const savedVenues = useSavedVenues(venueIds, { maxAgeMs: OVERVIEW_MAX_AGE_MS });
   const refreshControlProps = useListRefresh(savedVenues);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 

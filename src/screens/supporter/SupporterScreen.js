@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -43,6 +44,12 @@ export function SupporterScreen({ route }) {
   const isPurchasePending = transaction.data === 'pending' || Boolean(storeStatus?.isPending);
   const notice = selectNotice({ user, transaction, isPurchasePending }, t);
 
+  // The buttons are fixed, so their result can be above the scrolled content.
+  const scrollRef = useRef(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0 });
+  }, [notice?.title, isSupporter]);
+
   const footer = isSupporter ? (
     <ManageActions managementUrl={storeStatus?.managementUrl} />
   ) : (
@@ -54,7 +61,11 @@ export function SupporterScreen({ route }) {
   );
 
   return (
-    <Screen header={<ScreenHeader leading="close" title={t('supporter.name')} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader leading="close" title={t('supporter.name')} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
       {notice && <Banner {...notice} />}
       <View style={styles.hero}>
         {!notice && <SupporterArtwork />}

@@ -4,7 +4,7 @@ const { getListCard, openSavedTab, storeLists, waitForStoredVenue } = require('.
 const { waitForMap } = require('../support/map');
 
 const TRIP_NAME = 'Helsinki in May';
-const LONG_LIST_NAME = 'Birthday dinners with the whole family 🎂';
+const LONG_LIST_NAME = 'Birthday dinners with the entire family';
 const LONG_VENUE_NAME = 'Grandmother Aurora’s Buckwheat Blini and Cloudberry Tea Room';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
