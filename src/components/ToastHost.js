@@ -40,8 +40,10 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToa
 
 /** Renders the toasts of `showToast`. */
 export function ToastHost() {
-  const { spacing } = useTheme();
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+  const { sizes, spacing } = useTheme();
+  // Below the screen's header, so that the back button stays reachable.
+  const topOffset = useSafeAreaInsets().top + sizes.touchTarget + spacing.lg;
+  return <Toast config={TOAST_CONFIG} topOffset={topOffset} />;
 }
 
 const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
