@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../utils/errors';
@@ -23,11 +22,10 @@ export function ConfirmDialog({
   ...dialogProps
 }) {
   const { t } = useTranslation();
-  // A 401 opens sign-in, which the dialog would otherwise cover.
-  const isFocused = useIsFocused();
+
   return (
     <Dialog
-      visible={isFocused}
+      visible
       tone={isDestructive ? 'danger' : 'green'}
       onClose={onClose}
       actions={[

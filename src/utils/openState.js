@@ -6,8 +6,8 @@ const DAY_MS = 24 * 60 * 60 * 1000;
  * The server's `openState` holds only until `nextChangeAt`, so a cached one expires to `unknown`.
  * `nextChangeAt` carries the venue's UTC offset: its date and time fields are local to the venue.
  *
- * @returns {{state: 'open' | 'closed' | 'unknown', nextChange: ?{date: string, time: string, dayCount: number}}}
- *   `dayCount` is the number of whole 24-hour periods until the change.
+ * @returns {{state: 'open' | 'closed' | 'unknown', nextChange: ?{date: string, time: string, isToday: boolean, dayCount: number}}}
+ *   `isToday` is by the venue's calendar; `dayCount` is the whole 24-hour periods until the change.
  */
 export function getOpenState({ openState, nextChangeAt }, now) {
   if (openState === 'unknown' || !nextChangeAt) {
@@ -17,11 +17,15 @@ export function getOpenState({ openState, nextChangeAt }, now) {
   if (remainingMs <= 0) {
     return { state: 'unknown', nextChange: null };
   }
+  const date = nextChangeAt.slice(0, 10);
+  const time = nextChangeAt.slice(11, 16);
+  const msSinceMidnight = Date.parse(`${date}T${time}Z`) - Date.parse(date);
   return {
     state: openState,
     nextChange: {
-      date: nextChangeAt.slice(0, 10),
-      time: nextChangeAt.slice(11, 16),
+      date,
+      time,
+      isToday: remainingMs <= msSinceMidnight,
       dayCount: Math.floor(remainingMs / DAY_MS),
     },
   };

@@ -12,7 +12,7 @@ function getTextKey({ state, nextChange }) {
   const isWithinDay = nextChange?.dayCount === 0;
   if (state === 'unknown') return 'guidance.hours.unknown';
   if (state === 'open') return isWithinDay ? 'guidance.hours.openUntil' : 'guidance.hours.open';
-  if (isWithinDay) return 'guidance.hours.closedUntil';
+  if (nextChange?.isToday) return 'guidance.hours.closedUntil';
   return nextChange?.dayCount <= MAX_WEEKDAY_DAY_COUNT
     ? 'guidance.hours.closedUntilDay'
     : 'guidance.hours.closed';

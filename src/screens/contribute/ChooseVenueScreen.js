@@ -8,6 +8,7 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useQueuedVenues } from '../../hooks/submissions';
+import { useCachedVenueSearch } from '../../hooks/useCachedVenueSearch';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { useVenueSearch } from '../../hooks/useVenueSearch';
@@ -22,7 +23,10 @@ export function ChooseVenueScreen({ navigation, route }) {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
   const [name, setName] = useState('');
-  const query = useVenueSearch({ q: useDebouncedValue(name.trim()) });
+  const q = useDebouncedValue(name.trim());
+  const query = useVenueSearch({ q });
+  const cachedVenues = useCachedVenueSearch(q);
+  const isUsingCache = !query.data && (!origin || query.isError) && cachedVenues.length > 0;
   const queuedVenues = useQueuedVenues();
 
   const openForm = (target) => finishVenueFlow(navigation, target, experience);
@@ -55,7 +59,8 @@ export function ChooseVenueScreen({ navigation, route }) {
         </RowGroup>
       )}
       <PlaceResults
-        places={query.venues}
+        title={isUsingCache ? t('contribute.choose.cached') : undefined}
+        places={isUsingCache ? cachedVenues : query.venues}
         query={query}
         emptyMessage={origin ? t('contribute.choose.empty') : t('contribute.search.noArea')}
         onSelect={(venue) => openForm({ venueId: venue.id, venueName: venue.name })}

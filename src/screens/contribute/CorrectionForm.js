@@ -31,9 +31,6 @@ export function CorrectionForm({ navigation, venue }) {
     onSubmit: submitCorrection,
   });
   const guard = useLeaveGuard(form.isDirty);
-  const kinds = Object.keys(CORRECTION_ICONS).filter(
-    (option) => option !== 'closed' || !venue.isClosed,
-  );
 
   async function submitCorrection(values) {
     const changes = kind === 'wrong_details' ? getVenueChanges(initialValues, values) : undefined;
@@ -63,7 +60,7 @@ export function CorrectionForm({ navigation, venue }) {
         subtitle={t('contribute.correction.subheading')}
       />
       <RowGroup>
-        {kinds.map((option) => (
+        {Object.keys(CORRECTION_ICONS).map((option) => (
           <ListRow
             key={option}
             role="radio"

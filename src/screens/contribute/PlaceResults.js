@@ -18,6 +18,7 @@ import { getVenueIcon, getVenueTypeLabel } from '../../utils/venueOptions';
  * @param {(place: object) => void} props.onSelect
  */
 export function PlaceResults({
+  title,
   places = [],
   query: { error, isFetching, refetch },
   emptyMessage,
@@ -36,7 +37,7 @@ export function PlaceResults({
     );
   }
   return (
-    <RowGroup>
+    <RowGroup title={title}>
       {places.map((place) => (
         <ListRow
           key={place.id ?? place.osmId}
@@ -48,7 +49,7 @@ export function PlaceResults({
               ? t('contribute.search.alreadyAdded')
               : [getVenueTypeLabel(place, t), place.address].filter(Boolean).join(' · ')
           }
-          value={formatDistance(place.distanceMeters)}
+          value={'distanceMeters' in place ? formatDistance(place.distanceMeters) : undefined}
           onPress={() => onSelect(place)}
         />
       ))}

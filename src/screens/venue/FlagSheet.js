@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,8 +16,7 @@ import { showToast } from '../../utils/toast';
 export function FlagSheet({ report, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  // A 401 opens sign-in, which the sheet would otherwise cover.
-  const isFocused = useIsFocused();
+
   const [reason, setReason] = useState(null);
   const { mutate, error, isPending } = useFlagReport();
 
@@ -41,13 +39,7 @@ export function FlagSheet({ report, onClose }) {
     </>
   );
   return (
-    <Sheet
-      visible={isFocused}
-      padded={false}
-      title={t('venue.flag.title')}
-      onClose={onClose}
-      footer={footer}
-    >
+    <Sheet visible padded={false} title={t('venue.flag.title')} onClose={onClose} footer={footer}>
       <AppText color="textMuted" style={styles.message}>
         {t('venue.flag.message')}
       </AppText>

@@ -89,7 +89,7 @@ export function VenueDetailScreen({ navigation, route }) {
         query={reportsQuery}
         onSeeAll={() => navigation.navigate('VenueReports', { venueId })}
       />
-      <VenueFacts venue={venue} />
+      {!venue.isClosed && <VenueFacts venue={venue} />}
       {isOnline && !error && <LastUpdated align="center" updatedAt={venueQuery.dataUpdatedAt} />}
     </>
   );

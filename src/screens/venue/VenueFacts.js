@@ -25,7 +25,7 @@ export function VenueFacts({ venue }) {
       <AppText role="heading" variant="section" style={styles.title}>
         {t('venue.facts.title')}
       </AppText>
-      {venue.openingHours && !venue.isClosed ? (
+      {venue.openingHours ? (
         <Card style={styles.hours}>
           <AppText role="heading" variant="cardTitle">
             {t('venue.hours.title')}

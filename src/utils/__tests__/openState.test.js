@@ -5,7 +5,7 @@ const VENUE = { openState: 'open', nextChangeAt: '2026-08-17T23:00:00+03:00' };
 test('reports the next change in the local time of the venue', () => {
   expect(getOpenState(VENUE, Date.parse('2026-08-17T19:59:59Z'))).toEqual({
     state: 'open',
-    nextChange: { date: '2026-08-17', time: '23:00', dayCount: 0 },
+    nextChange: { date: '2026-08-17', time: '23:00', isToday: true, dayCount: 0 },
   });
 });
 

@@ -43,7 +43,7 @@ describe('opening status', () => {
     ['Open until 23:00', { openState: 'open', nextChangeAt: '2026-08-17T23:00:00+03:00' }],
     ['Open', { openState: 'open', nextChangeAt: null }],
     ['Closed until 17:00', { openState: 'closed', nextChangeAt: '2026-08-17T17:00:00+03:00' }],
-    ['Closed until Wed 11:00', { openState: 'closed', nextChangeAt: '2026-08-19T11:00:00+03:00' }],
+    ['Closed until Tue 11:00', { openState: 'closed', nextChangeAt: '2026-08-18T11:00:00+03:00' }],
     ['Closed now', { openState: 'closed', nextChangeAt: '2026-10-01T11:00:00+03:00' }],
     ['Hours unknown', { openState: 'unknown' }],
     ['Permanently closed', { openState: 'open', isClosed: true }],

@@ -116,7 +116,7 @@ test('edits a queued report before it is sent', async () => {
   await renderFilledForm();
   await act(() => server.setAirplaneMode(true));
   await pressButton('Share experience');
-  await pressButton('Your experience is queued');
+  await pressButton(/Your experience is queued/);
   await pressButton(/^Edit/);
   expect(await screen.findByLabelText(COMMENT_LABEL)).toHaveDisplayValue(COMMENT);
 

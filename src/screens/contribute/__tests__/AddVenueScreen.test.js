@@ -157,6 +157,21 @@ describe('on the way to an experience', () => {
     expect(server.state.reports).toMatchObject([{ venueId: venue.id }]);
   });
 
+  test('a cached venue can be chosen offline', async () => {
+    server.addVenue({ name: 'Café Verde' });
+    await renderApp({ server, user: server.addUser() });
+    await screen.findByText('Café Verde');
+    await act(() => server.setAirplaneMode(true));
+
+    await openFromAddMenu('Add an experience');
+    await typeText('Search by name', 'cafe v');
+    await screen.findByText('Venues on this phone');
+    await pressButton('Café Verde');
+    await shareExperience();
+
+    expect(await screen.findByText('Your experience is queued')).toBeVisible();
+  });
+
   test('a venue added offline takes a report, and both are sent on reconnect', async () => {
     await openAddMenuItem('Add an experience');
     await act(() => server.setAirplaneMode(true));
