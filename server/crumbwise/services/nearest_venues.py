@@ -18,7 +18,6 @@ from sqlalchemy import (
     Text,
     Uuid,
     bindparam,
-    text,
     tuple_,
 )
 
@@ -28,19 +27,11 @@ from crumbwise.services.opening_hours import build_weekly_open_condition, get_op
 from crumbwise.services.search_pool import fetch_search_rows
 from crumbwise.services.venue_filters import MATCHES_TAG_QUERY
 from crumbwise.services.venue_rows import DISTANCE, IS_WITHIN_RADIUS, SELECT_NEAREST_ROWS, VenueRow
-from crumbwise.services.venue_rows import ORIGIN as ORIGIN
 
 BATCH_GROWTH_FACTOR = 4
 
 SortKey = tuple[float, uuid.UUID]
 get_sort_key = attrgetter("distance", "id")
-
-# PostGIS underestimates how many venues a city holds, and the planner then sorts them all.
-# The similarity threshold is low enough for one typo in a word of four letters.
-CONFIGURE_FILTERED_SCAN = text(
-    "SELECT set_config('enable_sort', 'off', true),"
-    " set_config('pg_trgm.word_similarity_threshold', '0.35', true)"
-)
 
 
 @dataclass(frozen=True)

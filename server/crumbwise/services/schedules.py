@@ -21,6 +21,7 @@ from crumbwise.models.enums import OpenState
 MAX_LOOKAHEAD_DAYS = 366
 SCHEDULE_CACHE_SIZE = 10_000
 
+UNSPACED_RULE_COMMA_PATTERN = re.compile(r"(?<=:\d\d),(?=[A-Z])")
 COMMENT_PATTERN = re.compile(r'"[^"]*"')
 TIME_PATTERN = re.compile(r"\d:\d\d|24/7|sunrise|sunset|dawn|dusk", re.IGNORECASE)
 CLOSED_PATTERN = re.compile(r"off|closed", re.IGNORECASE)
@@ -75,7 +76,7 @@ def parse_schedule(
 
     `country_code` selects the public holidays, and `position` the times of sunrise and sunset.
     """
-    expression = " ".join(expression.replace("–", "-").split()).strip("; ")
+    expression = _normalize_punctuation(expression)
     rules = COMMENT_PATTERN.sub("", expression)
     if not _are_times_stated(rules):
         return None
@@ -94,6 +95,12 @@ def parse_schedule(
         return None
     has_open_end = OPEN_END_PATTERN.search(TIME_RANGE_PATTERN.sub("", rules)) is not None
     return Schedule(hours, has_open_end, has_fallback="||" in rules)
+
+
+def _normalize_punctuation(expression: str) -> str:
+    """Repair the slips of spacing and dashes that leave no doubt about the meaning."""
+    expression = " ".join(expression.replace("–", "-").split()).strip("; ")
+    return UNSPACED_RULE_COMMA_PATTERN.sub(", ", expression)
 
 
 def _are_times_stated(rules: str) -> bool:

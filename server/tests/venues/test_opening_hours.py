@@ -42,6 +42,7 @@ def format_week(expression, now):
         ("24/7", "Su 23:59", "open"),
         ("off", "Mo 12:00", "closed"),
         ("mo-fr  9:00–17:00; ", "Mo 12:00", "open"),
+        ("Tu-Fr 12:00-21:00,Sa 15:00-24:00", "Sa 16:00", "open"),
         ("Apr-Sep 10:00-18:00", "Mo 12:00", "closed"),
         ("12:00-22:00+", "Mo 13:00", "open"),
         ("17:00+", "Mo 12:00", "closed"),
