@@ -77,7 +77,7 @@ export function buildVenueLayers({ appearance: { colors }, selectedId }) {
         'text-field': buildNameExpression(''),
         'text-font': BOLD_FONT,
         'text-max-width': 8,
-        'text-offset': [0, 0.6],
+        'text-offset': [0, 0.8],
         'text-size': 11,
       },
       paint: { 'text-color': colors.text, 'text-halo-color': colors.land, 'text-halo-width': 1.5 },

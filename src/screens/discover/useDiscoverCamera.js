@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { getOverviewCamera, STREET_ZOOM, WORLD_CAMERA } from '../../map/cameras';
 
 /** The map opens wide enough to show this many of the nearest venues. */
-const OVERVIEW_VENUE_COUNT = 4;
+const OVERVIEW_VENUE_COUNT = 3;
 const OVERVIEW_RADIUS_PIXELS = 125;
 
 function getCamera({ origin, radius, venues }) {
