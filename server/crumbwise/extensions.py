@@ -9,8 +9,10 @@ from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_socketio import SocketIO
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import Cursor, pq
+from sqlalchemy import event
 
-from crumbwise.config import SERVER_DIRECTORY
+from crumbwise.config import SEARCH_BIND_KEY, SERVER_DIRECTORY
 from crumbwise.models.base import Model
 
 db = SQLAlchemy(metadata=Model.metadata, session_options={"expire_on_commit": False})
@@ -26,6 +28,8 @@ limiter = Limiter(
 
 def init_extensions(app: Flask) -> None:
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engines[SEARCH_BIND_KEY], "before_cursor_execute", _request_binary_rows)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     Compress(app)
     jwt.init_app(app)
@@ -38,3 +42,8 @@ def init_extensions(app: Flask) -> None:
         max_http_buffer_size=1024,
         **app.config["SOCKETIO"],
     )
+
+
+def _request_binary_rows(_connection: object, cursor: Cursor, *_details: object) -> None:
+    """Numbers, times and arrays load three times as fast from PostgreSQL's binary format."""
+    cursor.format = pq.Format.BINARY
