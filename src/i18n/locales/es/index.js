@@ -1,0 +1,14 @@
+export { default as ask } from './ask.json';
+export { default as auth } from './auth.json';
+export { default as common } from './common.json';
+export { default as contribute } from './contribute.json';
+export { default as discover } from './discover.json';
+export { default as errors } from './errors.json';
+export { default as guidance } from './guidance.json';
+export { default as moderation } from './moderation.json';
+export { default as onboarding } from './onboarding.json';
+export { default as profile } from './profile.json';
+export { default as queue } from './queue.json';
+export { default as saved } from './saved.json';
+export { default as supporter } from './supporter.json';
+export { default as venue } from './venue.json';
