@@ -89,13 +89,15 @@ def update_report(
     """Change the content. The status and the flags stay as they are."""
     report = _lock_own_report(user, report_id)
     reject_abusive_text(comment=changes.get("comment"), items=changes.get("items"))
-    visit_date = changes.get("visit_date", report.visit_date)
-    if visit_date != report.visit_date:
+    previous_date = report.visit_date
+    visit_date = changes.get("visit_date", previous_date)
+    if visit_date != previous_date:
         _reject_future_date(visit_date, utc_offset_minutes)
         _reject_second_report(user, report.venue_id, visit_date)
         report.is_superseded = False
     _set_fields(report, changes)
     report.updated_at = get_now()
+    _reinstate_superseded_report(user, report.venue_id, previous_date)
     recompute_aggregates(report.venue)
     db.session.commit()
     return report
@@ -106,6 +108,7 @@ def delete_report(user: User, report_id: uuid.UUID) -> None:
     report = _lock_own_report(user, report_id)
     _set_fields(report, BLANK_CONTENT)
     report.deleted_at = get_now()
+    _reinstate_superseded_report(user, report.venue_id, report.visit_date)
     recompute_aggregates(report.venue)
     db.session.commit()
 
@@ -147,6 +150,18 @@ def _reject_second_report(user: User, venue_id: uuid.UUID, visit_date: date) -> 
     )
     if existing_id:
         raise DuplicateReportError(reportId=existing_id)
+
+
+def _reinstate_superseded_report(user: User, venue_id: uuid.UUID, visit_date: date) -> None:
+    """If the visit has only superseded reports left, make the newest of them count again."""
+    report = db.session.scalar(
+        select(Report)
+        .where(_match_visit(user, venue_id, visit_date), Report.deleted_at.is_(None))
+        .order_by(Report.is_superseded, Report.created_at.desc())
+        .limit(1)
+    )
+    if report:
+        report.is_superseded = False
 
 
 def _find_deleted_moderated_report(

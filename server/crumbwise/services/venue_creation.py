@@ -9,12 +9,12 @@ from sqlalchemy import func, select
 from crumbwise.clock import get_now
 from crumbwise.errors import ApiError
 from crumbwise.extensions import db
+from crumbwise.models.map_point import MapPoint
 from crumbwise.models.user import User
 from crumbwise.models.venue import Venue
-from crumbwise.services.abusive_text import reject_abusive_text
 from crumbwise.services.duplicates import are_names_similar
 from crumbwise.services.user_locks import lock_user
-from crumbwise.services.venue_editing import apply_venue_changes
+from crumbwise.services.venue_editing import reject_abusive_venue_text, set_venue_fields
 from crumbwise.services.venue_lookup import get_venue
 from crumbwise.services.venue_rows import IS_WITHIN_RADIUS, SELECT_NEAREST_ROWS, VenueRow
 from crumbwise.services.venue_summaries import summarize_result
@@ -41,10 +41,10 @@ def create_venue(
     if replayed_id:
         return get_venue(replayed_id), False
 
-    reject_abusive_text(name=values["name"], address=values.get("address"))
+    reject_abusive_venue_text(values)
     venue = Venue(created_by_id=user.id, client_key=client_key, osm_id=osm_id)
-    entered_values = {name: value for name, value in values.items() if value not in EMPTY_VALUES}
-    apply_venue_changes(venue, entered_values)
+    set_venue_fields(venue, values)
+    venue.edited_fields = _list_entered_fields(osm_id, values)
     # No constraint can express similarity, so creations take turns. Each lasts a few milliseconds.
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(CREATION_LOCK_NAME))))
     _reject_duplicate(venue)
@@ -60,6 +60,23 @@ def find_duplicates(name: str, lat: float, lng: float) -> list[VenueRow]:
         {"lat": lat, "lng": lng, "radius": DUPLICATE_RADIUS_METERS},
     )
     return [VenueRow(*row) for row in rows if are_names_similar(name, row.name)]
+
+
+def _list_entered_fields(osm_id: str | None, values: Mapping[str, Any]) -> list[str]:
+    """Return the fields that the diner typed or cleared, not those pre-filled from a map point."""
+    point = db.session.get(MapPoint, osm_id) if osm_id else None
+    return sorted(
+        name
+        for name, value in values.items()
+        if _make_comparable(value) != _make_comparable(getattr(point, name) if point else None)
+    )
+
+
+def _make_comparable(value: Any) -> Any:
+    """Equate the empty values, and lists that differ only in order."""
+    if value in EMPTY_VALUES:
+        return None
+    return set(value) if isinstance(value, list) else value
 
 
 def _reject_duplicate(venue: Venue) -> None:

@@ -4,9 +4,21 @@ from collections.abc import Mapping
 from typing import Any
 
 from crumbwise.models.venue import Venue
+from crumbwise.services.abusive_text import reject_abusive_text
 from crumbwise.services.locations import get_country_code, get_time_zone
 from crumbwise.services.opening_hours import compile_weekly_hours
 from crumbwise.services.text import normalize_text
+
+
+def reject_abusive_venue_text(values: Mapping[str, Any]) -> None:
+    """Check each field of `values` that is shown as free text."""
+    reject_abusive_text(
+        name=values.get("name"),
+        address=values.get("address"),
+        cuisines=", ".join(values.get("cuisines", [])).replace("_", " "),
+        openingHours=values.get("opening_hours"),
+        phone=values.get("phone"),
+    )
 
 
 def apply_venue_changes(venue: Venue, changes: Mapping[str, Any]) -> None:

@@ -75,6 +75,28 @@ def test_superseded_report_counts_once_it_has_its_own_date(venue, author, report
     assert venue.report_count == 2
 
 
+def test_superseded_report_stays_so_while_the_newer_one_stands(venue, author, report, edit):
+    superseded_report = create_report(venue, author, is_superseded=True)
+
+    assert edit(superseded_report, comment="Reworded").json["isSuperseded"]
+
+
+def test_superseded_report_counts_once_the_newer_one_moves(venue, author, report, edit):
+    create_report(venue, author, is_superseded=True)
+
+    edit(report, visitDate="2026-08-01")
+
+    assert venue.report_count == 2
+
+
+def test_superseded_report_counts_once_the_newer_one_is_deleted(venue, author, report, delete):
+    create_report(venue, author, is_superseded=True, reaction="significant")
+
+    delete(report.id)
+
+    assert (venue.report_count, venue.guidance) == (1, "higher_risk")
+
+
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 @pytest.mark.parametrize("role", ["diner", "moderator"])
 def test_only_the_author_can_change_a_report(client, report, method, role):

@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 
 from crumbwise.clock import get_now
 from crumbwise.extensions import db
+from crumbwise.models.map_point import MapPoint
 from crumbwise.models.venue import Venue
 from tests.concurrency import run_concurrently
 from tests.factories import create_auth_headers, create_user
@@ -88,8 +89,13 @@ def test_invalid_field_is_named(client, field, value):
     assert (response.status_code, list(response.json["fields"])) == (422, [field])
 
 
-def test_abusive_name_is_refused(client):
-    assert post_venue(client, build_body(name="Fuck You Cafe")).json["code"] == "abusive_text"
+@pytest.mark.parametrize("field", ["name", "address", "cuisines", "openingHours", "phone"])
+def test_abusive_text_is_refused(client, field):
+    value = ["Fuck you"] if field == "cuisines" else "Fuck you"
+
+    error = post_venue(client, build_body(**{field: value})).json
+
+    assert (error["code"], list(error["fields"])) == ("abusive_text", [field])
 
 
 def test_suspended_diner_cannot_add_a_venue(client):
@@ -104,6 +110,24 @@ def test_only_entered_fields_are_protected_from_imports(client):
     edited_fields = db.session.scalar(select(Venue.edited_fields))
 
     assert edited_fields == ["category", "lat", "lng", "name", "phone"]
+
+
+def test_only_changes_to_a_map_point_are_protected_from_imports(client):
+    prefilled = {
+        "name": "Green Fork",
+        "category": "cafe",
+        "phone": "123",
+        "address": "",
+        **HELSINKI,
+    }
+    tags = {"cuisines": ["thai", "asian"], "meal_types": [], "dietary_tags": ["gluten_free"]}
+    db.session.add(MapPoint(osm_id="node/1", search_name="green fork", **prefilled, **tags))
+    db.session.commit()
+
+    body = build_body(osmId="node/1", **prefilled, cuisines=["asian", "thai"], dietaryTags=[])
+    post_venue(client, body)
+
+    assert db.session.scalar(select(Venue.edited_fields)) == ["dietary_tags"]
 
 
 @pytest.mark.parametrize(
