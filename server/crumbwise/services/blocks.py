@@ -10,6 +10,7 @@ from crumbwise.errors import NotFoundError, ValidationFailedError
 from crumbwise.extensions import db
 from crumbwise.models.block import Block
 from crumbwise.models.user import User
+from crumbwise.services.user_locks import lock_user
 
 
 def get_blocked_user_ids(user: User | None) -> set[uuid.UUID]:
@@ -31,7 +32,8 @@ def list_blocked_users(user: User) -> Sequence[User]:
 def block_user(user: User, blocked_user_id: uuid.UUID) -> None:
     if blocked_user_id == user.id:
         raise ValidationFailedError(fields={"userId": ["You can’t block yourself."]})
-    # The key-share lock keeps the account from being deleted before the insert.
+    lock_user(user.id)
+    # The key-share lock keeps the other account from being deleted before the insert.
     if not db.session.get(User, blocked_user_id, with_for_update={"read": True, "key_share": True}):
         raise NotFoundError
     db.session.execute(

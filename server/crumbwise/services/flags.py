@@ -11,6 +11,7 @@ from crumbwise.models.flag import Flag, FlagReason
 from crumbwise.models.user import User
 from crumbwise.services.aggregates import recompute_aggregates
 from crumbwise.services.reports import lock_report
+from crumbwise.services.user_locks import lock_user
 
 FLAG_THRESHOLD = 3
 
@@ -23,6 +24,7 @@ class OwnReportError(ApiError):
 
 def flag_report(user: User, report_id: uuid.UUID, reason: FlagReason) -> None:
     """Record the flag. A second one by the same user changes nothing."""
+    lock_user(user.id)
     report = lock_report(report_id)
     if report.user_id == user.id:
         raise OwnReportError

@@ -1,4 +1,8 @@
-"""Serialises the writes that belong to one account."""
+"""Serialises the writes that belong to one account.
+
+To avoid deadlocks, a transaction locks users first, and then subscriptions or venues. It locks
+several users or several venues in id order.
+"""
 
 import uuid
 

@@ -49,7 +49,7 @@ def redeem_receipt(verifiers: Verifiers, user: User, store: Store, receipt: str)
         raise InvalidReceiptError
     if subscription.user_id is None:
         # The buyer deleted their account, and the store still bills them.
-        _assign_owner(subscription, user.id)
+        _assign_owner(subscription, lock_user(user.id).id)
     if subscription.user_id != user.id:
         raise ReceiptInUseError
     db.session.commit()
@@ -108,7 +108,7 @@ def _acknowledge_purchase(verifier: ReceiptVerifier, state: SubscriptionState) -
 
 def _record_state(store: Store, state: SubscriptionState) -> Subscription | None:
     """Apply `state` and return the locked row, or None if it is new and names no account."""
-    buyer = db.session.get(User, state.account_id) if state.account_id else None
+    buyer = _lock_buyer_and_owner(store, state).get(state.account_id)
     if buyer is not None:
         _insert_subscription(store, state)
     subscription = db.session.get(
@@ -127,6 +127,20 @@ def _record_state(store: Store, state: SubscriptionState) -> Subscription | None
     # The App Store keeps one key when a buyer subscribes again under another account.
     _assign_owner(subscription, buyer.id if buyer else subscription.user_id)
     return subscription
+
+
+def _lock_buyer_and_owner(store: Store, state: SubscriptionState) -> dict[uuid.UUID | None, User]:
+    """Return the existing accounts by id. Deleting one also locks it before its subscriptions."""
+    owner_id = db.session.scalar(
+        select(Subscription.user_id).filter_by(store=store, store_key=state.store_key)
+    )
+    users = db.session.scalars(
+        select(User)
+        .where(User.id.in_([state.account_id, owner_id]))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+    )
+    return {user.id: user for user in users}
 
 
 def _insert_subscription(store: Store, state: SubscriptionState) -> None:
@@ -156,7 +170,6 @@ def _get_next_poll_time(state: SubscriptionState) -> datetime | None:
     is_renewal_expected = now - POLL_INTERVAL < state.expires_at < now + POLL_INTERVAL
     if is_renewal_expected or state.unacknowledged_product_id:
         return now + SHORT_POLL_INTERVAL
-
     return now + POLL_INTERVAL
 
 
