@@ -4,7 +4,7 @@ import pytest
 
 from crumbwise.clock import get_today
 from tests.concurrency import run_concurrently
-from tests.factories import create_auth_headers
+from tests.factories import create_auth_headers, create_user
 from tests.lists.builders import build_list
 from tests.venue_factories import HELSINKI, create_report, create_venue
 
@@ -80,6 +80,42 @@ def test_one_authors_reports_for_different_dates_both_count(author, duplicate, m
     merge_venues(duplicate, venue)
 
     assert venue.report_count == 2
+
+
+def test_a_deleted_account_alone_cannot_make_the_survivor_dedicated(
+    client, duplicate, merge_venues, venue
+):
+    former_user = create_user()
+    create_report(venue, former_user, fully_gf_venue="yes")
+    create_report(duplicate, former_user, fully_gf_venue="yes")
+    client.delete("/me", headers=create_auth_headers(former_user))
+
+    merge_venues(duplicate, venue)
+
+    assert (venue.report_count, venue.contributor_count, venue.guidance) == (2, 1, "unknown")
+
+
+def test_two_deleted_accounts_at_one_venue_keep_it_dedicated(
+    client, duplicate, merge_venues, venue
+):
+    for former_user in (create_user(), create_user()):
+        create_report(duplicate, former_user, fully_gf_venue="yes")
+        client.delete("/me", headers=create_auth_headers(former_user))
+
+    merge_venues(duplicate, venue)
+
+    assert venue.guidance == "dedicated"
+
+
+def test_a_deleted_accounts_caution_survives_a_merge(client, duplicate, merge_venues, venue):
+    for reported_venue, answer in [(venue, "no"), (duplicate, "yes")]:
+        former_user = create_user()
+        create_report(reported_venue, former_user, gf_options=answer)
+        client.delete("/me", headers=create_auth_headers(former_user))
+
+    merge_venues(duplicate, venue)
+
+    assert [caution["kind"] for caution in venue.cautions] == ["no_gf_options"]
 
 
 def test_a_list_entry_follows_the_merge(author, client, duplicate, merge_venues, venue):
