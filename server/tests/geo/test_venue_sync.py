@@ -104,6 +104,14 @@ def test_venue_that_a_diner_entered_is_not_duplicated(import_elements):
     assert "1 not created: a venue with a similar name is within 50 m" in result.stdout
 
 
+def test_closed_venue_that_a_diner_entered_is_not_recreated(import_elements):
+    create_venue(name="Cafe Aino", lat=60.1701, lng=24.94, closed_at=get_now())
+
+    import_elements(build_node(1, CAFE))
+
+    assert [venue.name for venue in list_venues()] == ["Cafe Aino"]
+
+
 def test_place_mapped_twice_becomes_one_venue(import_elements):
     import_elements(build_node(1, CAFE), build_node(2, CAFE, lat=60.1701))
 

@@ -11,13 +11,11 @@ from tqdm import tqdm
 from crumbwise.extensions import db
 from crumbwise.models.map_point import MapPoint
 from crumbwise.models.venue import Venue
+from crumbwise.services.duplicates import are_names_similar
 from crumbwise.services.geo.bulk_load import analyze_table
-from crumbwise.services.venue_creation import (
-    CREATION_LOCK_NAME,
-    DUPLICATE_RADIUS_METERS,
-    find_duplicates,
-)
+from crumbwise.services.venue_creation import CREATION_LOCK_NAME, DUPLICATE_RADIUS_METERS
 from crumbwise.services.venue_editing import set_venue_fields
+from crumbwise.services.venue_rows import IS_WITHIN_RADIUS
 
 # Each batch is one transaction, for which a diner who adds a venue has to wait.
 BATCH_SIZE = 50
@@ -108,9 +106,18 @@ def _update_venue(venue: Venue, point: MapPoint) -> SyncOutcome:
 
 
 def _create_venue(point: MapPoint, has_neighbor: bool) -> SyncOutcome:
-    if has_neighbor and find_duplicates(point.name, point.lat, point.lng):
+    if has_neighbor and _has_similar_venue(point):
         return SyncOutcome.DUPLICATE
     venue = Venue(osm_id=point.osm_id, is_imported=True)
     set_venue_fields(venue, {name: getattr(point, name) for name in IMPORTED_FIELD_NAMES})
     db.session.add(venue)
     return SyncOutcome.CREATED
+
+
+def _has_similar_venue(point: MapPoint) -> bool:
+    """Closed and merged venues match too: a map that is out of date must not bring them back."""
+    names = db.session.scalars(
+        select(Venue.name).where(IS_WITHIN_RADIUS),
+        {"lat": point.lat, "lng": point.lng, "radius": DUPLICATE_RADIUS_METERS},
+    )
+    return any(are_names_similar(point.name, name) for name in names)
