@@ -1,11 +1,13 @@
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate
+from marshmallow import ValidationError, fields
 
 from crumbwise.schemas.base import RequestSchema, ResponseSchema
 from crumbwise.schemas.fields import Text
 from crumbwise.schemas.users import UserSchema, create_acceptance_time_field
 from crumbwise.services.email_addresses import MAX_EMAIL_LENGTH, normalize_email
+
+MAX_LANGUAGE_TAG_LENGTH = 35
 
 
 class EmailAddress(Text):
@@ -21,9 +23,9 @@ class EmailAddress(Text):
 
 class CodeRequestSchema(RequestSchema):
     email = EmailAddress(required=True)
-    language = fields.String(
+    language = Text(
+        MAX_LANGUAGE_TAG_LENGTH,
         load_default="en",
-        validate=validate.Length(max=35),
         metadata={"description": "The email's language; English if it is not supported."},
     )
 

@@ -8,6 +8,8 @@ from marshmallow import fields, validate
 
 # Control characters other than tab and line ends, and surrogates, which UTF-8 cannot encode.
 INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
+# The zero-width space and the byte order mark, which come with pasted text.
+INVISIBLE_CHARACTER_PATTERN = re.compile("[\u200b\ufeff]")
 
 
 class Text(fields.String):
@@ -26,7 +28,7 @@ class Text(fields.String):
         text = super()._deserialize(value, attr, data, **kwargs)
         if INVALID_CHARACTER_PATTERN.search(text):
             raise self.make_error("invalid_character")
-        text = unicodedata.normalize("NFC", text).strip()
+        text = unicodedata.normalize("NFC", INVISIBLE_CHARACTER_PATTERN.sub("", text)).strip()
         return "\n".join(text.splitlines()) if self.is_multiline else " ".join(text.split())
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from crumbwise.clock import get_now
+from crumbwise.errors import AccountSuspendedError
 from crumbwise.extensions import db
 from crumbwise.models.user import Role, User
 from crumbwise.services.abusive_text import reject_abusive_text
@@ -25,6 +26,8 @@ def record_disclaimer_acceptance(user: User, accepted_at: datetime | None) -> No
 
 def update_user(user: User, changes: dict[str, Any]) -> User:
     if "display_name" in changes:
+        if user.suspended_at and changes["display_name"]:
+            raise AccountSuspendedError
         reject_abusive_text(displayName=changes["display_name"])
         user.display_name = changes["display_name"]
     record_disclaimer_acceptance(user, changes.get("disclaimer_accepted_at"))

@@ -13,7 +13,8 @@ def update_profile(client, user, **changes):
 
 
 @pytest.mark.parametrize(
-    ("typed_name", "expected_name"), [("  Ana   B \n", "Ana B"), ("Zoe\u0308", "Zoë"), (None, None)]
+    ("typed_name", "expected_name"),
+    [("  Ana   B \n", "Ana B"), ("Zoe\u0308", "Zoë"), ("\ufeffAna\u200b", "Ana"), (None, None)],
 )
 def test_the_display_name_is_stored_clean(client, typed_name, expected_name):
     profile = update_profile(client, create_user(display_name="Old"), displayName=typed_name)
@@ -21,7 +22,7 @@ def test_the_display_name_is_stored_clean(client, typed_name, expected_name):
     assert profile["displayName"] == expected_name
 
 
-@pytest.mark.parametrize("name", ["", "   ", "x" * 41, "a\x00b", "a\ud800b", 7])
+@pytest.mark.parametrize("name", ["", "   ", "\u200b", "x" * 41, "a\x00b", "a\ud800b", 7])
 def test_an_invalid_display_name_is_422(client, name):
     response = client.patch("/me", json={"displayName": name}, headers=create_auth_headers())
 
@@ -32,6 +33,13 @@ def test_an_abusive_display_name_is_refused(client):
     response = client.patch("/me", json={"displayName": "fuck you"}, headers=create_auth_headers())
 
     assert response.json["code"] == "abusive_text"
+
+
+@pytest.mark.parametrize(("typed_name", "expected_name"), [("New", "Old"), (None, None)])
+def test_a_suspended_user_can_only_remove_their_display_name(client, typed_name, expected_name):
+    user = create_user(display_name="Old", suspended_at=get_now())
+
+    assert update_profile(client, user, displayName=typed_name)["displayName"] == expected_name
 
 
 def test_a_user_cannot_change_their_role(client):
