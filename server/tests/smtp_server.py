@@ -14,13 +14,16 @@ def find_free_port():
 
 
 class SmtpServer:
-    def __init__(self):
+    def __init__(self, tls_context=None):
+        self.tls_context = tls_context
         self.port = find_free_port()
         self.messages = []
         self.controller = None
 
     def start(self):
-        self.controller = Controller(self, hostname="127.0.0.1", port=self.port)
+        self.controller = Controller(
+            self, hostname="127.0.0.1", port=self.port, tls_context=self.tls_context
+        )
         self.controller.start()
 
     def stop(self):

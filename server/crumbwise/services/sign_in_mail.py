@@ -2,8 +2,8 @@
 
 from flask_mail import Message
 
-from crumbwise.extensions import mail
 from crumbwise.services.sign_in_codes import CODE_LIFETIME
+from crumbwise.services.smtp import send_mail
 
 SUBJECT_AND_BODY_BY_LANGUAGE = {
     "en": (
@@ -46,7 +46,7 @@ def send_code_mail(email: str, code: str, language: str) -> None:
     subject, body = SUBJECT_AND_BODY_BY_LANGUAGE.get(
         base_language, SUBJECT_AND_BODY_BY_LANGUAGE["en"]
     )
-    mail.send(
+    send_mail(
         Message(
             subject=subject.format(code=code),
             body=body.format(code=code, minutes=CODE_LIFETIME.seconds // 60),
