@@ -4,6 +4,7 @@ from crumbwise.models.enums import Category, DietaryTag, MealType
 from crumbwise.schemas.base import RequestSchema, ResponseSchema
 from crumbwise.schemas.fields import Latitude, Longitude, Text
 from crumbwise.schemas.geo import MAX_QUERY_LENGTH
+from crumbwise.schemas.venues import Choice
 
 
 class MapPointQuerySchema(RequestSchema):
@@ -18,8 +19,8 @@ class MapPointSchema(ResponseSchema):
     name = fields.String()
     category = fields.Enum(Category, by_value=fields.String)
     cuisines = fields.List(fields.String())
-    meal_types = fields.List(fields.String(validate=validate.OneOf([*map(str, MealType)])))
-    dietary_tags = fields.List(fields.String(validate=validate.OneOf([*map(str, DietaryTag)])))
+    meal_types = fields.List(Choice(MealType))
+    dietary_tags = fields.List(Choice(DietaryTag))
     lat = fields.Float()
     lng = fields.Float()
     address = fields.String()

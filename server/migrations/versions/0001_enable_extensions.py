@@ -9,8 +9,7 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS postgis")
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
 
 
 def downgrade() -> None:
-    op.execute("DROP EXTENSION btree_gist, pg_trgm, postgis")
+    op.execute("DROP EXTENSION pg_trgm, postgis")
