@@ -22,6 +22,7 @@ from crumbwise.services.venue_rows import VenueRow
 from crumbwise.services.venue_summaries import summarize_result
 
 MAX_QUERY_WORD_COUNT = 6
+TRIGRAM_LENGTH = 3
 NAME_CANDIDATE_COUNT = 100
 # With fewer literal matches than this, the query may hold a typo.
 MIN_LITERAL_MATCH_COUNT = 3
@@ -64,7 +65,11 @@ def _find_literal_matches(
     area: Area, criteria: Criteria, words: tuple[str, ...], now: datetime
 ) -> list[VenueRow]:
     """Rank the whole name first, then matches at the starts of words, each by distance."""
-    rows = find_nearest_venues(area, criteria._replace(substrings=words), NAME_CANDIDATE_COUNT, now)
+    criteria = criteria._replace(substrings=words)
+    if all(len(word) < TRIGRAM_LENGTH for word in words):
+        # The index cannot find so short a substring, but it can find the start of a word.
+        criteria = criteria._replace(similar_words=words)
+    rows = find_nearest_venues(area, criteria, NAME_CANDIDATE_COUNT, now)
     whole_name = " ".join(words)
 
     def rank_row(row: VenueRow) -> tuple[bool, bool]:

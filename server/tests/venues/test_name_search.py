@@ -13,6 +13,7 @@ NAMES = ["Joe's Café", "Pizzeria Luca", "Café Ekberg", "Green Fork", "Żurek &
         ("ekberg cafe", "Café Ekberg"),
         ("zurek", "Żurek & Co."),
         ("gr", "Green Fork"),
+        ("f", "Green Fork"),
         ("さくら", "寿司さくら"),
         ("pizeria", "Pizzeria Luca"),
         ("pizzeria luka", "Pizzeria Luca"),

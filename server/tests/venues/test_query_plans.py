@@ -24,7 +24,9 @@ def explain_request(client, url):
     return plans[-1]
 
 
-@pytest.mark.parametrize("query", ["", "&radius=50", "&cuisine=thai", "&q=thai", "&openNow=true"])
+@pytest.mark.parametrize(
+    "query", ["", "&radius=50", "&cuisine=thai", "&q=thai", "&q=th", "&openNow=true"]
+)
 def test_search_reads_only_the_rows_that_it_returns(client, query):
     thai = {"name": "Thai House", "cuisines": ["thai"], "opening_hours": "24/7"}
     db.session.add_all(
