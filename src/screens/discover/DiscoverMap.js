@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Chip } from '../../components/Chip';
 import { useVenuePins } from '../../hooks/useVenuePins';
@@ -22,9 +23,10 @@ export function DiscoverMap({ origin, filters, results, insets, footerStyle, onV
   const [viewport, setViewport] = useState(null);
   const [selectedId, setSelectedId] = useState(null);
 
+  const mapHeight = useSafeAreaFrame().height - insets.top - insets.bottom;
   const hasUserMoved = Boolean(viewport?.isUserMove);
   const { camera, recenter } = useDiscoverCamera(
-    { origin, radius: filters.radius, venues: results.venues },
+    { origin, radius: filters.radius, venues: results.venues, mapHeight },
     hasUserMoved,
   );
   const pinResults = useVenuePins(viewport?.bounds, filters);

@@ -4,21 +4,22 @@ import { getOverviewCamera, STREET_ZOOM, WORLD_CAMERA } from '../../map/cameras'
 
 /** The map opens wide enough to show this many of the nearest venues. */
 const OVERVIEW_VENUE_COUNT = 3;
-const OVERVIEW_RADIUS_PIXELS = 125;
+/** Their radius as a share of the map's visible height. */
+const OVERVIEW_RADIUS_RATIO = 0.38;
 
-function getCamera({ origin, radius, venues }) {
+function getCamera({ origin, radius, venues, mapHeight }) {
   if (!origin) return WORLD_CAMERA;
   if (!venues) return { lat: origin.lat, lng: origin.lng, zoom: STREET_ZOOM };
   const farthestVenue = venues.slice(0, OVERVIEW_VENUE_COUNT).at(-1);
   const radiusMeters = farthestVenue?.distanceMeters ?? radius * 1000;
-  return getOverviewCamera(origin, radiusMeters, OVERVIEW_RADIUS_PIXELS);
+  return getOverviewCamera(origin, radiusMeters, mapHeight * OVERVIEW_RADIUS_RATIO);
 }
 
 /**
  * Centres the map on each new origin, and sets the zoom when the first results for that origin and
  * radius arrive. An origin taken from the map, and later results, leave the camera alone.
  *
- * @param {{origin: object | null, radius: number, venues: object[] | undefined}} search
+ * @param {{origin: object | null, radius: number, venues?: object[], mapHeight: number}} search
  * @param {boolean} hasUserMoved Whether the last move was the diner's, which results do not undo.
  */
 export function useDiscoverCamera(search, hasUserMoved) {
