@@ -18,7 +18,7 @@ from crumbwise.services.abusive_text import reject_abusive_text
 from crumbwise.services.live_updates import publish_venue_change
 from crumbwise.services.reports import VenueClosedError
 from crumbwise.services.user_locks import lock_user
-from crumbwise.services.venue_editing import apply_venue_changes
+from crumbwise.services.venue_editing import apply_venue_changes, reject_abusive_venue_text
 from crumbwise.services.venue_lookup import lock_venue
 from crumbwise.services.venue_merging import merge_venues
 
@@ -48,7 +48,8 @@ def propose_correction(
     if replayed_correction:
         return replayed_correction, False
 
-    reject_abusive_text(name=changes.get("name"), address=changes.get("address"), note=note)
+    reject_abusive_venue_text(changes)
+    reject_abusive_text(note=note)
     venue, duplicate_of = _lock_venues(venue_id, duplicate_of_id)
     if duplicate_of is venue:
         raise ValidationFailedError(fields={"duplicateOfId": ["Choose a different place."]})

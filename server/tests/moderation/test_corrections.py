@@ -50,6 +50,7 @@ def test_a_resent_proposal_is_stored_once(propose_correction, venue):
         ("wrong_details", {"changes": {"website": "javascript:alert(1)"}}, "changes"),
         ("wrong_details", {"changes": {"guidance": "dedicated"}}, "changes"),
         ("wrong_details", {"changes": {"name": "Wankers"}}, "name"),
+        ("wrong_details", {"changes": {"openingHours": "Ask the wankers"}}, "openingHours"),
         ("closed", {"note": "a" * 501}, "note"),
     ],
 )
