@@ -168,3 +168,12 @@ def test_signing_in_records_when_the_disclaimer_was_accepted(client, request_cod
     response = verify_code(client, request_code(), disclaimerAcceptedAt=accepted_at)
 
     assert response.json["user"]["disclaimerAcceptedAt"] == accepted_at
+
+
+@pytest.mark.parametrize("language", ["e\x00n", "e\ud800n"])
+def test_a_language_with_an_invalid_character_is_422(client, language):
+    response = client.post(
+        "/auth/request-code", json={"email": "ana@example.org", "language": language}
+    )
+
+    assert (response.status_code, list(response.json["fields"])) == (422, ["language"])

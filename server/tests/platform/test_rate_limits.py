@@ -1,7 +1,12 @@
+import uuid
+
 import pytest
+
+from tests.factories import create_auth_headers
 
 CLIENT_LIMIT = 10
 ADDRESS_LIMIT = 5
+FLAG_LIMIT = 20
 
 
 @pytest.fixture
@@ -24,6 +29,26 @@ def request_codes_past_client_limit(client, build_forwarded_for):
         request_code(client, f"diner{index}@example.org", build_forwarded_for(index))
         for index in range(CLIENT_LIMIT + 1)
     ]
+
+
+def send_flag(client, headers):
+    return client.post(f"/reports/{uuid.uuid4()}/flag", json={"reason": "spam"}, headers=headers)
+
+
+def test_flags_are_limited_per_user(client):
+    headers = create_auth_headers()
+    for _ in range(FLAG_LIMIT):
+        send_flag(client, headers)
+
+    assert send_flag(client, headers).status_code == 429
+
+
+def test_one_user_does_not_use_the_limit_of_another(client):
+    headers = create_auth_headers()
+    for _ in range(FLAG_LIMIT):
+        send_flag(client, headers)
+
+    assert send_flag(client, create_auth_headers()).status_code == 404
 
 
 def test_code_requests_are_limited_per_address(client):
