@@ -32,11 +32,13 @@ class PlayServer:
         app = Flask(__name__)
         app.before_request(self._check_request)
         app.add_url_rule("/token", "token", self._issue_access_token, methods=["POST"])
-        app.add_url_rule(f"{PURCHASES_PATH}/subscriptionsv2/tokens/<token>", "get", self._get)
+        app.add_url_rule(
+            f"{PURCHASES_PATH}/subscriptionsv2/tokens/<token>", "get", self._get_subscription
+        )
         app.add_url_rule(
             f"{PURCHASES_PATH}/subscriptions/{PRODUCT_ID}/tokens/<token>:acknowledge",
             "acknowledge",
-            self._acknowledge,
+            self._acknowledge_subscription,
             methods=["POST"],
         )
         self._server = make_server("127.0.0.1", 0, app)
@@ -83,9 +85,9 @@ class PlayServer:
         assert claims["scope"].endswith("/auth/androidpublisher")
         return {"access_token": ACCESS_TOKEN, "expires_in": 3599, "token_type": "Bearer"}
 
-    def _get(self, token):
+    def _get_subscription(self, token):
         return self.purchases.get(token) or abort(400)
 
-    def _acknowledge(self, token):
+    def _acknowledge_subscription(self, token):
         self.purchases[token]["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
         return "", 204

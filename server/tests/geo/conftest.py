@@ -8,7 +8,7 @@ from tests.geo.factories import build_osm_xml
 def run_command(app):
     """Run a `flask` command in its own session, so that a missing commit fails the test."""
 
-    def invoke(*arguments):
+    def invoke_command(*arguments):
         db.session.commit()
         with app.app_context():
             result = app.test_cli_runner().invoke(
@@ -17,7 +17,7 @@ def run_command(app):
         db.session.expire_all()
         return result
 
-    return invoke
+    return invoke_command
 
 
 @pytest.fixture
