@@ -10,7 +10,8 @@ const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test)\/|\/__tests__\/|\/react-native-
 
 function checkBundle(platform) {
   const [mapPath] = fs.globSync(`${OUTPUT_DIRECTORY}/_expo/static/js/${platform}/*.js.map`);
-  const { sources } = JSON.parse(fs.readFileSync(mapPath, 'utf8'));
+  const { sections } = JSON.parse(fs.readFileSync(mapPath, 'utf8'));
+  const sources = sections.flatMap((section) => section.map.sources);
   // Guards the pattern below against a change in how source maps spell paths.
   if (!sources.includes('/src/App.js')) exitWithMessage(`${mapPath} does not list /src/App.js.`);
 
