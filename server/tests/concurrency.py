@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from sqlalchemy import text
 
 from crumbwise.extensions import db
-from tests.integration.processes import wait_until
+from tests.polling import wait_until
 
 IS_BLOCKING_QUERY = text(
     "SELECT EXISTS (SELECT FROM pg_locks "

@@ -7,22 +7,12 @@ import socket
 import subprocess
 import sys
 import tempfile
-import time
 from contextlib import contextmanager
 from pathlib import Path
 
 from crumbwise.config import SERVER_DIRECTORY
+from tests.polling import wait_until
 from tests.smtp_server import find_free_port
-
-
-def wait_until(get_result, timeout_seconds=60):
-    """Return the first truthy result of `get_result`."""
-    deadline = time.monotonic() + timeout_seconds
-    while time.monotonic() < deadline:
-        if result := get_result():
-            return result
-        time.sleep(0.1)
-    raise TimeoutError(f"No result within timeout_seconds={timeout_seconds}")
 
 
 @contextmanager

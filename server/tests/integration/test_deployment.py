@@ -5,7 +5,8 @@ from crumbwise.services.live_updates import VENUE_CHANGED_EVENT
 from dev.databases import create_database
 from tests.factories import create_auth_headers
 from tests.integration.api import build_report_body, create_email
-from tests.integration.processes import interrupt_service, wait_until
+from tests.integration.processes import interrupt_service
+from tests.polling import wait_until
 from tests.venue_factories import create_venue
 
 

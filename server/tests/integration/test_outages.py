@@ -3,7 +3,8 @@ import pytest
 from crumbwise.extensions import db
 from tests.factories import create_auth_headers
 from tests.integration.api import build_report_body, create_email
-from tests.integration.processes import interrupt_service, wait_until
+from tests.integration.processes import interrupt_service
+from tests.polling import wait_until
 from tests.venue_factories import create_venue
 
 SEARCH_PATH = "/venues?lat=60.17&lng=24.94"

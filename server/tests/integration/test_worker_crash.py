@@ -12,7 +12,7 @@ from crumbwise.services.aggregates import recompute_aggregates
 from crumbwise.services.venue_lookup import lock_venue
 from tests.factories import create_auth_headers
 from tests.integration.api import build_report_body
-from tests.integration.processes import wait_until
+from tests.polling import wait_until
 from tests.venue_factories import create_venue
 
 SUBMISSION_COUNT = 240
