@@ -22,14 +22,17 @@ export function MapCredit({ isStreetDetailMissing }) {
           {t('discover.map.noStreetDetail')}
         </AppText>
       )}
-      <AppText
-        variant="caption"
-        color="textMuted"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.text, styles.credit]}
-      >
-        {t('discover.map.credit')}
-      </AppText>
+      <View style={styles.credit}>
+        <AppText
+          language="en"
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}
+        >
+          {t('discover.map.credit')}
+        </AppText>
+      </View>
     </View>
   );
 }
