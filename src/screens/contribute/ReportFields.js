@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { AnswerControl } from '../../components/venue/AnswerControl';
 import { PRACTICES, STAFF_KNOWLEDGE_NAMES } from '../../utils/practices';
 import { MEAL_TYPES } from '../../utils/venueOptions';
 
 import { ChipField } from './ChipField';
-import { FieldGroup } from './FieldGroup';
 import { FormSection } from './FormSection';
 import { FormTextField } from './FormTextField';
 import { VisitDateField } from './VisitDateField';
@@ -28,22 +26,6 @@ function PracticeField({ control, name }) {
   );
 }
 
-/** Pressing the selected option clears the field. */
-function OptionalChoiceField({ control, name, label, hint, options }) {
-  const { value, onChange } = useField(control, name);
-  return (
-    <FieldGroup label={label} hint={hint}>
-      <SegmentedControl
-        showCheck
-        label={label}
-        options={options}
-        value={value}
-        onChange={(option) => onChange(option === value ? null : option)}
-      />
-    </FieldGroup>
-  );
-}
-
 export function ReportFields({ control }) {
   const { t } = useTranslation();
   return (
@@ -62,27 +44,27 @@ export function ReportFields({ control }) {
         {PRACTICES.map((practice) => (
           <PracticeField key={practice} control={control} name={practice} />
         ))}
-        <OptionalChoiceField
+        <ChipField
+          isClearable
           control={control}
           name="staffKnowledge"
           label={t('contribute.report.staffKnowledge')}
           hint={t('contribute.optional')}
-          options={Object.entries(STAFF_KNOWLEDGE_NAMES).map(([value, name]) => ({
-            value: Number(value),
-            label: t(`contribute.report.staffKnowledgeOption.${name}`),
-          }))}
+          options={Object.keys(STAFF_KNOWLEDGE_NAMES).map(Number)}
+          getLabel={(level) =>
+            t(`contribute.report.staffKnowledgeOption.${STAFF_KNOWLEDGE_NAMES[level]}`)
+          }
         />
       </FormSection>
       <FormSection title={t('contribute.report.yourMeal')}>
-        <OptionalChoiceField
+        <ChipField
+          isClearable
           control={control}
           name="reaction"
           label={t('contribute.report.reaction')}
           hint={t('contribute.report.reactionHint')}
-          options={REACTIONS.map((value) => ({
-            value,
-            label: t(`contribute.report.reactionOption.${value}`),
-          }))}
+          options={REACTIONS}
+          getLabel={(reaction) => t(`contribute.report.reactionOption.${reaction}`)}
         />
         <FormTextField
           control={control}
