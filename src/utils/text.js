@@ -7,3 +7,8 @@ export function countCodePoints(text) {
 export function preventWrapping(text) {
   return text.replaceAll(' ', '\u00A0');
 }
+
+/** Wraps `text` in Unicode isolates, so that its direction does not reorder the text around it. */
+export function isolateDirection(text) {
+  return `\u2068${text}\u2069`;
+}

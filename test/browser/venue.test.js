@@ -31,6 +31,9 @@ const ALL_PRACTICES_YES = {
 // Kamppi, outside the area of the demo venues.
 const MAP_POINT_AREA = { lat: 60.165, lng: 24.93 };
 
+const MAX_SCROLL_STEPS = 100;
+const SCROLL_INTERVAL_MS = 200;
+
 const openApp = setUpBrowser();
 
 const waitForHeading = (page, name) => page.getByRole('heading', { name, exact: true }).waitFor();
@@ -57,6 +60,17 @@ async function addMapPoint(page) {
   await points.first().click();
   await clickButton(page, 'Add venue');
   await waitForHeading(page, 'Not enough information');
+}
+
+/** Scrolls a virtualised list, which mounts only the rows near the viewport. */
+async function scrollUntilVisible(page, locator) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move(width / 2, height / 2);
+  for (let step = 0; step < MAX_SCROLL_STEPS && !(await locator.isVisible()); step += 1) {
+    await page.mouse.wheel(0, height / 2);
+    await page.waitForTimeout(SCROLL_INTERVAL_MS);
+  }
+  await locator.waitFor();
 }
 
 async function shareExperience(app, answers) {
@@ -159,7 +173,7 @@ test('acceptance check 7: the third flag removes a report from the venue and que
   await page.getByText('No information · No reports').waitFor();
   await clickButton(page, 'Back');
   await openFromProfile(app, 'Moderation queue');
-  await page.getByText(comment).waitFor();
+  await scrollUntilVisible(page, page.getByText(comment));
 });
 
 test('an open venue shows another diner’s report without a reload', async () => {

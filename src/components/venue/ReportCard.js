@@ -72,7 +72,7 @@ export function ReportCard({
         )}
       </View>
       {exclusionLabel && !hideStatus && <IconLabel {...exclusionLabel} />}
-      {report.comment ? <AppText>{report.comment}</AppText> : null}
+      {report.comment ? <AppText style={styles.comment}>{report.comment}</AppText> : null}
       {report.items ? (
         <AppText variant="small" color="textMuted">
           {t('guidance.report.ordered', { items: report.items })}
@@ -94,5 +94,7 @@ const createStyles = ({ spacing }) =>
     card: { gap: spacing.ms },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
     heading: { flex: 1 },
+    // The author's language can differ from the app's.
+    comment: { writingDirection: 'auto' },
     options: { marginEnd: -spacing.sm },
   });

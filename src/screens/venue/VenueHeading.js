@@ -11,7 +11,7 @@ import { useStyles, useTheme } from '../../theme';
 import { getDistanceMeters } from '../../utils/coordinates';
 import { formatDistance } from '../../utils/format';
 import { openExternalUrl } from '../../utils/links';
-import { preventWrapping } from '../../utils/text';
+import { isolateDirection, preventWrapping } from '../../utils/text';
 import { getVenueIcon, getVenueTypeLabel } from '../../utils/venueOptions';
 
 import { getDirectionsUrl, getPhoneUrl } from './venueLinks';
@@ -20,7 +20,7 @@ const CUISINE_LIMIT = 3;
 
 export function VenueHeading({ venue }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isRtl } = useTheme();
   const styles = useStyles(createStyles);
   const origin = useSearchOrigin();
   const distance = origin && preventWrapping(formatDistance(getDistanceMeters(origin, venue)));
@@ -37,7 +37,9 @@ export function VenueHeading({ venue }) {
           <PageTitle overline={getVenueTypeLabel(venue, t, CUISINE_LIMIT)} title={venue.name} />
           <AppText variant="small" color="textMuted">
             <OpenStatus venue={venue} />
-            {[venue.address, distance].filter(Boolean).map((part) => ` · ${part}`)}
+            {[venue.address, distance]
+              .filter(Boolean)
+              .map((part) => ` · ${isRtl ? isolateDirection(part) : part}`)}
           </AppText>
         </View>
         <IconTile
