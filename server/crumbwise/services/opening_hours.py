@@ -9,7 +9,7 @@ from bisect import bisect_left, bisect_right
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -31,6 +31,9 @@ WEEKLY_PATTERN = re.compile(
 )
 SOLAR_EVENT_PATTERN = re.compile(r"sunrise|sunset|dawn|dusk", re.IGNORECASE)
 
+
+# ZoneInfo itself keeps only eight zones, and reads any other from disk again.
+load_zone = cache(ZoneInfo)
 
 # A venue, or a row with its hours, time zone, country and position.
 VenueHours = Venue | VenueRow | Row[Any]
@@ -58,7 +61,7 @@ def get_open_status(venue: VenueHours, now: datetime) -> OpenStatus:
     schedule = _load_schedule(venue)
     if schedule is None:
         return UNKNOWN_STATUS
-    zone = ZoneInfo(venue.time_zone)
+    zone = load_zone(venue.time_zone)
     interval = next(schedule.iterate_intervals(now.astimezone(zone).replace(tzinfo=None)))
     return OpenStatus(interval.state, interval.end and interval.end.replace(tzinfo=zone))
 
@@ -71,7 +74,7 @@ def list_week_hours(venue: VenueHours, now: datetime) -> list[DayHours] | None:
     schedule = _load_schedule(venue)
     if schedule is None:
         return None
-    today = now.astimezone(ZoneInfo(venue.time_zone)).date()
+    today = now.astimezone(load_zone(venue.time_zone)).date()
     midnight = datetime.combine(today, time.min)
     intervals = _list_open_intervals(schedule, midnight - ONE_DAY, midnight + ONE_WEEK + ONE_DAY)
     if intervals is None:
@@ -126,7 +129,7 @@ def _get_weekly_status(weekly_hours: list[int], time_zone: str, now: datetime) -
 @lru_cache(maxsize=16)
 def _locate_in_week(time_zone: str, now: datetime) -> tuple[datetime, int]:
     """Return the local Monday 00:00 and the wall-clock minutes since. A page's rows share both."""
-    local_now = now.astimezone(ZoneInfo(time_zone))
+    local_now = now.astimezone(load_zone(time_zone))
     monday = local_now.date() - local_now.weekday() * ONE_DAY
     week_start = datetime.combine(monday, time.min, local_now.tzinfo)
     return week_start, (local_now - week_start) // ONE_MINUTE

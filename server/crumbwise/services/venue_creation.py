@@ -53,7 +53,7 @@ def create_venue(
     return venue, True
 
 
-def find_duplicates(name: str, lat: float, lng: float) -> list[VenueRow]:
+def _find_similar_neighbors(name: str, lat: float, lng: float) -> list[VenueRow]:
     """Return the searchable venues within 50 m whose names resemble `name`, nearest first."""
     rows = db.session.execute(
         SELECT_NEAREST_ROWS.where(Venue.closed_at.is_(None), IS_WITHIN_RADIUS),
@@ -80,7 +80,7 @@ def _make_comparable(value: Any) -> Any:
 
 
 def _reject_duplicate(venue: Venue) -> None:
-    rows = _find_same_map_point(venue) or find_duplicates(venue.name, venue.lat, venue.lng)
+    rows = _find_same_map_point(venue) or _find_similar_neighbors(venue.name, venue.lat, venue.lng)
     if rows:
         now = get_now()
         raise DuplicateVenueError(matches=[summarize_result(row, now) for row in rows])

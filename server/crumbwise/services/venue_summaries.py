@@ -14,6 +14,7 @@ from crumbwise.services.venue_rows import VenueRow
 
 DELETED_USER_ID = "deleted"
 IMPORT_SOURCE_ID = "openstreetmap"
+MEAL_TYPES = [meal_type.value for meal_type in MealType]
 
 
 def summarize_venue(venue: Venue | VenueRow, now: datetime) -> dict[str, Any]:
@@ -61,4 +62,4 @@ def summarize_result(row: VenueRow, now: datetime) -> dict[str, Any]:
 def _merge_meal_types(listed: list[str], reported: list[str]) -> list[str]:
     if not reported:
         return listed
-    return [meal_type for meal_type in MealType if meal_type in listed or meal_type in reported]
+    return [meal_type for meal_type in MEAL_TYPES if meal_type in listed or meal_type in reported]

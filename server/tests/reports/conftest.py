@@ -29,15 +29,15 @@ def headers(author):
 
 
 @pytest.fixture
-def submit(app, venue, headers):
+def submit_report(app, venue, headers):
     """Request `POST /reports` for `venue`, as `author` unless other headers are given."""
     defaults = {"venueId": str(venue.id), "visitDate": "2026-08-15", "mealType": "lunch"}
 
-    def submit_report(headers=headers, **values):
+    def send_request(headers=headers, **values):
         # The standard library escapes a lone surrogate, as JavaScript's JSON.stringify does.
         body = json.dumps({"clientKey": str(uuid.uuid4()), **defaults, **values})
         return app.test_client().post(
             "/reports", data=body, content_type="application/json", headers=headers
         )
 
-    return submit_report
+    return send_request

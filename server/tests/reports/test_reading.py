@@ -29,7 +29,7 @@ def test_pages_hold_ten_reports_newest_visit_first(client, venue):
     assert len({report["id"] for report in reports}) == len(days)
 
 
-@pytest.mark.parametrize("cursor", ["forged", encode_cursor(["2026-08-01", "noon", uuid.uuid4()])])
+@pytest.mark.parametrize("cursor", ["forged", encode_cursor(["2026-08-01", "noon", "id"])])
 def test_forged_cursor_is_named(client, venue, cursor):
     response = client.get(f"/venues/{venue.id}/reports", query_string={"cursor": cursor})
 

@@ -12,11 +12,11 @@ def monday_noon(time_machine):
 
 
 @pytest.fixture
-def search(client):
+def search_venues(client):
     """Request `GET /venues` around `HELSINKI`."""
     return lambda **query: client.get("/venues", query_string={**HELSINKI, **query})
 
 
 @pytest.fixture
-def search_names(search):
-    return lambda **query: [venue["name"] for venue in search(**query).json["items"]]
+def search_names(search_venues):
+    return lambda **query: [venue["name"] for venue in search_venues(**query).json["items"]]

@@ -58,11 +58,11 @@ def test_filters_and_radius_apply(search_names):
     assert search_names(q="roma", diet="vegan") == ["Roma Vegan"]
 
 
-def test_matches_are_a_single_page(search):
+def test_matches_are_a_single_page(search_venues):
     for _ in range(3):
         create_venue(name="Roma")
 
-    page = search(q="roma", limit=2).json
+    page = search_venues(q="roma", limit=2).json
 
     assert (len(page["items"]), page["nextCursor"]) == (2, None)
 
