@@ -9,6 +9,11 @@ from webargs.flaskparser import FlaskParser
 
 from crumbwise.errors import BadRequestError
 
+URI_TOO_LONG_RESPONSE = {
+    "description": "Gunicorn refuses a request line of over 4,094 bytes before the API sees it.",
+    "content": {"text/html": {"schema": {"type": "string"}}},
+}
+
 
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
@@ -24,4 +29,8 @@ class ApiBlueprint(Blueprint):
 
     def arguments(self, schema: type[Schema], **options: Any) -> Any:
         # Given a class, webargs would instantiate it for every request.
-        return super().arguments(schema(), **options)
+        parse_arguments = super().arguments(schema(), **options)
+        if options.get("location") != "query":
+            return parse_arguments
+        document_limit = self.doc(responses={"414": URI_TOO_LONG_RESPONSE})
+        return lambda view: document_limit(parse_arguments(view))

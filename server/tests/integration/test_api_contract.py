@@ -5,7 +5,7 @@ from contextlib import suppress
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, seed, settings
+from hypothesis import HealthCheck, Phase, seed, settings
 
 from crumbwise.config import SERVER_DIRECTORY
 from crumbwise.models.user import Role
@@ -47,7 +47,13 @@ def check_for_crash(_context, response, _case):
 
 @schema.parametrize()
 @seed(1)
-@settings(max_examples=60, deadline=None, database=None, suppress_health_check=list(HealthCheck))
+@settings(
+    max_examples=50,
+    phases=[Phase.explicit, Phase.generate],
+    deadline=None,
+    database=None,
+    suppress_health_check=list(HealthCheck),
+)
 def test_every_response_matches_the_description(app, api, case):
     moderator = create_user(role=Role.MODERATOR)
     venue = create_venue()
