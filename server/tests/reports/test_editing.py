@@ -118,7 +118,7 @@ def test_suspended_author_can_delete_but_not_edit(author, report, edit_report, d
 
 
 def test_delete_removes_the_report_from_lists_and_aggregates(
-    client, venue, headers, report, delete
+    client, venue, headers, report, delete_report
 ):
     delete_report(report.id)
 
