@@ -28,7 +28,10 @@ const createProject = (platform) => ({
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index',
     '\\.html$': '<rootDir>/test/support/htmlAsset.js',
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@testing-library/react-native/dont-cleanup-after-each',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
 });
 

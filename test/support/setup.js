@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
 import { Asset } from 'expo-asset';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
@@ -50,3 +50,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   await i18n.changeLanguage('en');
 });
+
+// The library's own hook waits one macrotask before it unmounts, in which a pending response would
+// update the tree outside act().
+afterEach(cleanup);
