@@ -4,6 +4,13 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const MAX_DRAFT_COUNT = 50;
 
+const NO_ANSWERS = {
+  /** @type {Record<string, 'yes' | 'no' | 'unsure'>} By question id. */
+  answers: {},
+  /** @type {number | null} Milliseconds since the epoch. */
+  answeredAt: null,
+};
+
 const EMPTY_DRAFT = {
   topics: ['prep_areas'],
   /** @type {'in_person' | 'message'} */
@@ -13,10 +20,7 @@ const EMPTY_DRAFT = {
   customText: '',
   /** @type {import('../assistant/questions').ServerResult | null} */
   serverResult: null,
-  /** @type {Record<string, 'yes' | 'no' | 'unsure'>} By question id. */
-  answers: {},
-  /** @type {number | null} Milliseconds since the epoch. */
-  answeredAt: null,
+  ...NO_ANSWERS,
 };
 
 /** Returns the draft of `venueId`. A null `venueId` selects the draft of the Ask tab. */
@@ -48,3 +52,8 @@ export const useAssistantStore = create(
     },
   ),
 );
+
+/** Removes the noted answers of `venueId`. A null `venueId` selects the draft of the Ask tab. */
+export function clearNotedAnswers(venueId) {
+  useAssistantStore.getState().updateDraft(venueId, NO_ANSWERS);
+}

@@ -51,6 +51,11 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
     updateDraft({ topics });
   }
 
+  function changeCustomText(customText) {
+    // The noted answer belongs to the previous wording.
+    updateDraft({ customText, answers: { ...draft.answers, [CUSTOM_TOPIC]: undefined } });
+  }
+
   // The keys reset the scroll position when the mode changes.
   if (notes.isNoting) {
     return (
@@ -72,7 +77,7 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
           value={draft.customText}
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
-          onChangeText={(customText) => updateDraft({ customText })}
+          onChangeText={changeCustomText}
           onFocus={() => setIsTyping(true)}
           onBlur={() => setIsTyping(false)}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { areAnswersExpired, buildReportPrefill } from '../../assistant/answers';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { clearNotedAnswers } from '../../stores/assistant';
 
 /** The staff's answers to the assistant's questions, and their transfer to Add Experience. */
 export function useNotedAnswers({ venueId, venueName, draft, updateDraft, questions }) {
@@ -13,7 +14,7 @@ export function useNotedAnswers({ venueId, venueName, draft, updateDraft, questi
   const [isNoting, setIsNoting] = useState(false);
   const { answers } = draft;
 
-  const clearAnswers = () => updateDraft({ answers: {}, answeredAt: null });
+  const clearAnswers = () => clearNotedAnswers(venueId);
 
   function startNoting() {
     if (areAnswersExpired(draft.answeredAt)) clearAnswers();
@@ -29,8 +30,6 @@ export function useNotedAnswers({ venueId, venueName, draft, updateDraft, questi
       return;
     }
     navigation.navigate('ChooseVenue', { prefill });
-    // The Ask tab's draft is reused for the next venue, which must not inherit these answers.
-    clearAnswers();
     setIsNoting(false);
   }
 

@@ -1,5 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 
+import { clearNotedAnswers } from '../../stores/assistant';
+
 const FLOW_ROUTE_NAMES = ['ChooseVenue', 'AddVenue', 'VenueForm'];
 
 /**
@@ -11,6 +13,9 @@ const FLOW_ROUTE_NAMES = ['ChooseVenue', 'AddVenue', 'VenueForm'];
  *   then opens on top.
  */
 export function finishVenueFlow(navigation, target, experience) {
+  // The prefill came from the Ask tab's draft, whose answers the next venue must not inherit.
+  if (experience?.prefill) clearNotedAnswers(null);
+
   navigation.dispatch((state) => {
     const routes = [
       ...state.routes.filter(({ name }) => !FLOW_ROUTE_NAMES.includes(name)),

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { renderApp } from '../../../../test/support/renderApp';
@@ -125,14 +125,47 @@ test('from the Ask tab, the answers fill Add Experience for the chosen venue', a
   expect(await findSelectedAnswer(PREP_FIELD)).toHaveAccessibleName('No');
 });
 
+test('the Ask tab keeps its answers if no venue is chosen', async () => {
+  await addAnswerFromAskTab();
+
+  await press('button', 'Close');
+  await press('button', 'Note answers');
+
+  expect(await findSelectedAnswer(PREP_QUESTION)).toHaveAccessibleName('No');
+});
+
 test('the Ask tab does not offer passed-on answers for the next venue', async () => {
   await addAnswerFromAskTab();
-  await screen.findByText('Where did you eat?');
+  await press('button', /Forno Verde/);
+  await screen.findByLabelText(PREP_FIELD);
 
-  await press('button', /^(Back|Close)$/);
+  await press('button', 'Close');
+  await press('button', 'Discard');
+  await press('button', 'Back');
   await press('button', 'Note answers');
 
   expect(await findSelectedAnswer(PREP_QUESTION)).toBeNull();
+});
+
+test("a rewritten question does not inherit the previous question's answer", async () => {
+  await renderApp({ server });
+  await press('tab', 'Ask');
+  await press('checkbox', 'My own');
+  await fireEvent.changeText(
+    screen.getByLabelText('Your own question'),
+    'Is the bread gluten-free?',
+  );
+  await press('button', 'Note answers');
+  await answerQuestion('Is the bread gluten-free?', 'Yes');
+  await press('button', 'Done');
+
+  await fireEvent.changeText(
+    screen.getByLabelText('Your own question'),
+    'Is the beer gluten-free?',
+  );
+  await press('button', 'Note answers');
+
+  expect(await findSelectedAnswer('Is the beer gluten-free?')).toBeNull();
 });
 
 test('every control has a role and a label', async () => {
