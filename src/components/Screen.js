@@ -31,13 +31,19 @@ export function Screen({
   const tabBarInset = useTabBarInset();
   const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isTabScreen ? tabBarInset : insets.bottom + spacing.md;
+  // The keyboard covers the home bar and the tab bar, so the footer's inset goes behind it.
+  const keyboardOffset = footer ? spacing.md - bottomInset : 0;
   const scrollViewRef = useRef(null);
   useImperativeHandle(scrollRef, () => scrollViewRef.current);
   useRevealFocusedInput(scrollViewRef);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }, style]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={styles.fill}
+      >
         {header}
         {scroll ? (
           <ScrollView
