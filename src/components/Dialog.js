@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles, useTheme } from '../theme';
@@ -15,13 +15,25 @@ const MIN_HEIGHT_FOR_ICON = 640;
  * @param {object} props
  * @param {boolean} props.visible
  * @param {() => void} props.onClose Called by the scrim and the Android back button.
+ * @param {boolean} [props.hasUnsavedInput] Makes those two close only the keyboard, so that the
+ *   input is discarded by an action or not at all.
  * @param {string} props.title
  * @param {string} [props.message]
  * @param {string} [props.icon]
  * @param {string} [props.tone] A key of `theme.tones`.
  * @param {object[]} [props.actions] Button props, from top to bottom.
  */
-export function Dialog({ visible, onClose, title, message, icon, tone, actions = [], children }) {
+export function Dialog({
+  visible,
+  onClose,
+  hasUnsavedInput = false,
+  title,
+  message,
+  icon,
+  tone,
+  actions = [],
+  children,
+}) {
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -32,7 +44,7 @@ export function Dialog({ visible, onClose, title, message, icon, tone, actions =
   return (
     <Overlay
       label={title}
-      onClose={onClose}
+      onClose={hasUnsavedInput ? Keyboard.dismiss : onClose}
       style={styles.overlay}
       panelStyle={[styles.panel, margins]}
     >

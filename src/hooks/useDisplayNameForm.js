@@ -56,5 +56,5 @@ export function useDisplayNameForm({ onSaved }) {
     onChangeText: field.onChange,
     onSubmitEditing: submit,
   };
-  return { fieldProps, submit, isPending: updateProfile.isPending };
+  return { fieldProps, submit, isDirty: fieldState.isDirty, isPending: updateProfile.isPending };
 }

@@ -1,6 +1,5 @@
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { createList, editList } from '../../hooks/lists';
 import { getErrorMessage } from '../../utils/errors';
@@ -40,8 +39,8 @@ export function ListDialog({ list, venueId, onClose }) {
   return (
     <Dialog
       visible
-      // A stray tap on the scrim must not lose what was typed; Cancel discards it.
-      onClose={isDirty ? Keyboard.dismiss : onClose}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
       title={list ? t('saved.editor.editTitle') : t('saved.newList')}
       actions={[
         {

@@ -6,10 +6,11 @@ import { useDisplayNameForm } from '../../hooks/useDisplayNameForm';
 
 export function DisplayNameDialog({ onClose }) {
   const { t } = useTranslation();
-  const { fieldProps, submit, isPending } = useDisplayNameForm({ onSaved: onClose });
+  const { fieldProps, submit, isDirty, isPending } = useDisplayNameForm({ onSaved: onClose });
   return (
     <Dialog
       visible
+      hasUnsavedInput={isDirty}
       onClose={onClose}
       icon="account-edit-outline"
       title={t('profile.editName')}

@@ -74,6 +74,16 @@ describe('display name', () => {
     expect(await screen.findByText('Ana')).toBeOnTheScreen();
   });
 
+  test('stays in the field after the Android back button', async () => {
+    await openProfile(server.addUser());
+    await pressButton('Change display name');
+    await fireEvent.changeText(screen.getByLabelText('Display name'), 'Ana');
+
+    await fireEvent(screen.getByLabelText('Display name'), 'requestClose');
+
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Ana');
+  });
+
   test('is removed by a blank value', async () => {
     await openProfile(server.addUser({ displayName: 'Ana' }));
 
