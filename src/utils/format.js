@@ -4,8 +4,18 @@ import { i18n } from '../i18n';
 
 import { countDaysSince, parseDate } from './dates';
 
-const METERS_PER_MILE = 1609.344;
-const METERS_PER_FOOT = 0.3048;
+const METERS_PER_UNIT = {
+  meters: 1,
+  kilometers: 1000,
+  feet: 0.3048,
+  yards: 0.9144,
+  miles: 1609.344,
+};
+const DISTANCE_SCALES = {
+  metric: { shortUnit: 'meters', shortUnitLimit: 1000, longUnit: 'kilometers' },
+  uk: { shortUnit: 'yards', shortUnitLimit: 500, longUnit: 'miles' },
+  us: { shortUnit: 'feet', shortUnitLimit: 1000, longUnit: 'miles' },
+};
 const DAYS_PER_MONTH = 30.44;
 
 const formatters = new Map();
@@ -68,15 +78,14 @@ const roundToTen = (value) => Math.round(value / 10) * 10;
 const formatLongDistance = (value) =>
   formatNumber(value, { maximumFractionDigits: value < 10 ? 1 : 0 });
 
-/** Formats `meters` in feet and miles on a device with US units, and otherwise in metric units. */
+/** Formats `meters` in the units of the device's measurement system. */
 export function formatDistance(meters) {
-  if (getLocales()[0].measurementSystem === 'us') {
-    const feet = roundToTen(meters / METERS_PER_FOOT);
-    return feet < 1000
-      ? i18n.t('common.distance.feet', { value: formatNumber(feet) })
-      : i18n.t('common.distance.miles', { value: formatLongDistance(meters / METERS_PER_MILE) });
-  }
-  return roundToTen(meters) < 1000
-    ? i18n.t('common.distance.meters', { value: formatNumber(roundToTen(meters)) })
-    : i18n.t('common.distance.kilometers', { value: formatLongDistance(meters / 1000) });
+  const { shortUnit, longUnit, shortUnitLimit } =
+    DISTANCE_SCALES[getLocales()[0].measurementSystem ?? 'metric'];
+  const shortValue = roundToTen(meters / METERS_PER_UNIT[shortUnit]);
+  return shortValue < shortUnitLimit
+    ? i18n.t(`common.distance.${shortUnit}`, { value: formatNumber(shortValue) })
+    : i18n.t(`common.distance.${longUnit}`, {
+        value: formatLongDistance(meters / METERS_PER_UNIT[longUnit]),
+      });
 }

@@ -19,15 +19,18 @@ afterEach(() => {
 });
 
 test.each([
-  ['en-GB', 0, '0 m'],
-  ['en-GB', 184, '180 m'],
-  ['en-GB', 996, '1 km'],
-  ['en-GB', 2130, '2.1 km'],
-  ['en-GB', 24_600, '25 km'],
-  ['en-US', 100, '330 ft'],
-  ['en-US', 2414, '1.5 mi'],
-])('formatDistance on a %s device shows %d metres as %s', (locale, meters, expected) => {
-  setDeviceLocale(locale);
+  ['metric', 0, '0 m'],
+  ['metric', 184, '180 m'],
+  ['metric', 996, '1 km'],
+  ['metric', 2130, '2.1 km'],
+  ['metric', 24_600, '25 km'],
+  ['uk', 184, '200 yd'],
+  ['uk', 800, '0.5 mi'],
+  [null, 184, '180 m'],
+  ['us', 100, '330 ft'],
+  ['us', 2414, '1.5 mi'],
+])('formatDistance on a %s device shows %d metres as %s', (system, meters, expected) => {
+  setDeviceLocale('en-GB', system);
 
   expect(formatDistance(meters)).toBe(expected);
 });

@@ -69,7 +69,7 @@ test('filters survive a restart', async () => {
 });
 
 test('distances are in miles on a US device', async () => {
-  setDeviceLocale('en-US');
+  setDeviceLocale('en-US', 'us');
   await renderApp({ server });
 
   await press('button', 'Filters');
