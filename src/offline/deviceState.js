@@ -10,9 +10,11 @@ export function subscribeToDeviceState() {
   const unsubscribeNetInfo = NetInfo.addEventListener(({ isConnected }) =>
     onlineManager.setOnline(isConnected !== false),
   );
-  const appStateSubscription = AppState.addEventListener('change', (appState) =>
-    focusManager.setFocused(appState === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    focusManager.setFocused(appState === 'active');
+    // iOS sends no connectivity events to an app in the background.
+    if (appState === 'active') NetInfo.refresh();
+  });
 
   return () => {
     unsubscribeNetInfo();
