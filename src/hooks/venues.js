@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 
 import { fetchVenue, fetchVenueReports } from '../api/venues';
 import { CURSOR_PAGINATION } from '../offline/pagination';
-import { findListedVenue, STALE_TIME_MS } from '../offline/queryCache';
+import { findListedVenue, invalidateOutdatedListings, STALE_TIME_MS } from '../offline/queryCache';
 import { queryKeys } from '../offline/queryKeys';
 import { getReportLimit } from '../offline/savedVenues';
 
@@ -26,7 +26,11 @@ export function useVenue(venueId) {
 
   return useQuery({
     queryKey: queryKeys.venue(venueId),
-    queryFn: () => fetchVenue(venueId),
+    queryFn: async () => {
+      const venue = await fetchVenue(venueId);
+      invalidateOutdatedListings(queryClient, venue);
+      return venue;
+    },
     enabled: Boolean(venueId),
     initialData: listed?.venue,
     initialDataUpdatedAt: listed?.updatedAt,

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient } from '@tanstack/react-query';
 
 import { PERSIST_RECENT } from './cachePolicy';
 import { queryKeys } from './queryKeys';
@@ -69,6 +69,24 @@ export function findListedVenue(queryClient, venueId) {
     }
   }
   return null;
+}
+
+/** @param {object} listing A venue of a search result, or a pin. */
+function isOutdatedListing(listing, { id, guidance, cautions, isClosed }) {
+  if (listing.id !== id) return false;
+  const hasSameCautions = listing.cautions
+    ? hashKey(listing.cautions) === hashKey(cautions)
+    : listing.hasCautions === cautions.length > 0;
+  return isClosed || listing.guidance !== guidance || !hasSameCautions;
+}
+
+/** Refreshes the search results, suggestions and pins that contradict the newly fetched `venue`. */
+export function invalidateOutdatedListings(queryClient, venue) {
+  const predicate = ({ state: { data } }) =>
+    Boolean(data) && listPageItems(data).some((listing) => isOutdatedListing(listing, venue));
+  for (const queryKey of [...VENUE_PAGE_KEYS, queryKeys.venuePins]) {
+    queryClient.invalidateQueries({ queryKey, predicate });
+  }
 }
 
 /** Returns each cached venue once: the viewed and saved ones, then those of search results. */

@@ -43,6 +43,19 @@ describe('results', () => {
     expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
   });
 
+  test('a row takes the newer level that its venue showed when opened', async () => {
+    const venue = server.addVenue({ name: 'Forno Verde', guidance: 'well_prepared' });
+    await renderApp({ server });
+    await screen.findByText('Well Prepared');
+    server.updateVenue(venue.id, { guidance: 'higher_risk' });
+
+    await userEvent.press(screen.getByText('Forno Verde'));
+    await screen.findByRole('heading', { name: 'Higher Risk' });
+    await pressButton('Back');
+
+    expect(await screen.findByText('Higher Risk')).toBeOnTheScreen();
+  });
+
   test('gives every control a role and a label', async () => {
     server.addVenue();
     await renderApp({ server });
@@ -77,6 +90,20 @@ describe('map', () => {
     await emitMapEvent(MapEvent.PIN_PRESS, { ids: [venue.id] });
 
     expect(await screen.findByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+  });
+
+  test('a pin takes the new caution that its venue showed when opened', async () => {
+    const venue = server.addVenue(ROME);
+    await renderApp({ server });
+    await panMap(ROME);
+    await waitFor(() => expect(getMapState().pins).toMatchObject([{ hasCautions: false }]));
+    server.updateVenue(venue.id, {
+      cautions: [{ kind: 'no_gf_options', yesCount: 0, noCount: 1 }],
+    });
+
+    await emitMapEvent(MapEvent.PIN_PRESS, { ids: [venue.id] });
+
+    await waitFor(() => expect(getMapState().pins).toMatchObject([{ hasCautions: true }]));
   });
 
   test('"Search this area" lists the venues there and leaves the camera alone', async () => {
