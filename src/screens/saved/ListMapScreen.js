@@ -11,6 +11,7 @@ import { VenueCard } from '../../components/venue/VenueCard';
 import { useList } from '../../hooks/lists';
 import { useSavedVenues } from '../../hooks/savedVenues';
 import { VenueMap } from '../../map/VenueMap';
+import { WORLD_CAMERA } from '../../map/cameras';
 import { toPin } from '../../map/pins';
 import { useLocationStore } from '../../stores/location';
 import { useStyles, useTheme } from '../../theme';
@@ -44,7 +45,7 @@ function ListMap({ list }) {
       <VenueMap
         pins={pins}
         // The camera waits for the card's height, so that no pin starts underneath it.
-        camera={overlayHeight > 0 && pins.length > 0 ? camera : undefined}
+        camera={overlayHeight > 0 && pins.length > 0 ? camera : WORLD_CAMERA}
         selectedId={selectedVenue?.id}
         userPosition={userPosition}
         insets={{ top: 0, bottom: overlayHeight }}

@@ -133,6 +133,15 @@ test('shows the venues on the map, with a card for the pressed pin', async () =>
   expect(await screen.findByText('Two')).toBeOnTheScreen();
 });
 
+test('the map has a camera before its card is measured', async () => {
+  await renderList([{ name: 'One' }]);
+
+  await pressButton('Show on map');
+
+  await waitFor(() => expect(getMapState().pins).toMatchObject([{ name: 'One' }]));
+  expect(getMapState().camera).toBeDefined();
+});
+
 test('gives every control a role and a label', async () => {
   await renderList([{}]);
 
