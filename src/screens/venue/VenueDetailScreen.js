@@ -73,7 +73,7 @@ export function VenueDetailScreen({ navigation, route }) {
   const renderVenue = () => (
     <>
       <VenueHeading venue={venue} />
-      <VenueNotices query={venueQuery} />
+      <VenueNotices venueQuery={venueQuery} reportsQuery={reportsQuery} />
       <GuidanceCard venue={venue} />
       {isListedOnOpenStreetMap(venue) && (
         <Banner
@@ -90,7 +90,9 @@ export function VenueDetailScreen({ navigation, route }) {
         onSeeAll={() => navigation.navigate('VenueReports', { venueId })}
       />
       {!venue.isClosed && <VenueFacts venue={venue} />}
-      {isOnline && !error && <LastUpdated align="center" updatedAt={venueQuery.dataUpdatedAt} />}
+      {isOnline && !error && !reportsQuery.isRefetchError && (
+        <LastUpdated align="center" updatedAt={venueQuery.dataUpdatedAt} />
+      )}
     </>
   );
 

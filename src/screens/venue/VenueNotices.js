@@ -5,8 +5,14 @@ import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { QueuedReportNotice } from '../../components/offline/QueuedReportNotice';
 
 /** What qualifies the guidance below: a closure, an outdated copy, or a report that is not sent yet. */
-export function VenueNotices({ query: { data: venue, dataUpdatedAt, error } }) {
+export function VenueNotices({ venueQuery, reportsQuery }) {
   const { t } = useTranslation();
+  const venue = venueQuery.data;
+  const updatedAt = Math.min(
+    venueQuery.dataUpdatedAt,
+    reportsQuery.isRefetchError ? reportsQuery.dataUpdatedAt : Infinity,
+  );
+  const hasRefreshFailed = venueQuery.isError || reportsQuery.isRefetchError;
   return (
     <>
       {venue.isClosed && (
@@ -17,7 +23,7 @@ export function VenueNotices({ query: { data: venue, dataUpdatedAt, error } }) {
           message={t('venue.closed.message')}
         />
       )}
-      <OfflineBanner updatedAt={dataUpdatedAt} hasRefreshFailed={Boolean(error)} />
+      <OfflineBanner updatedAt={updatedAt} hasRefreshFailed={hasRefreshFailed} />
       <QueuedReportNotice venueId={venue.id} />
     </>
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
@@ -26,6 +26,17 @@ function addReports(venue, count) {
     server.addReport({ venueId: venue.id, comment: `Comment ${index}` });
   }
 }
+
+test('says so when only the reports fail to refresh', async () => {
+  await renderVenue();
+  await screen.findByText('No experiences yet');
+  server.failNext('GET /venues/:id/reports', 'network');
+
+  const [scrollView] = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
+  await act(() => scrollView.props.refreshControl.props.onRefresh());
+
+  expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
+});
 
 test('shows the cautions beside the level', async () => {
   await renderVenue({ guidance: 'well_prepared', cautions: [{ kind: 'no_gf_options' }] });
