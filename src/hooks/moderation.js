@@ -39,7 +39,9 @@ function useModerationMutation(mutationFn) {
     mutationFn,
     onSuccess: () => invalidateVenue(queryClient),
     onSettled: (_, error) =>
-      error?.isRetryable ? undefined : queryClient.invalidateQueries({ queryKey: MODERATION_KEY }),
+      !error || error.kind === 'refused'
+        ? queryClient.invalidateQueries({ queryKey: MODERATION_KEY })
+        : undefined,
   });
 }
 
