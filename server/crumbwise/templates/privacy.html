@@ -75,7 +75,8 @@
   <section class="card">
     <h2>On your phone</h2>
     <p>
-      The app keeps your settings, your session, your lists, places you viewed or searched for and
+      The app keeps your settings, your session, your last position, your lists, places you viewed
+      or searched for and
       anything still waiting to be sent, so that it works without a signal.
     </p>
   </section>
