@@ -80,8 +80,9 @@ export const darkPalette = {
   },
   shadows: {
     card: { boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)' },
-    raised: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.4)' },
-    floating: { boxShadow: '0 4px 20px rgba(0, 0, 0, 0.6)' },
+    // A shadow alone does not separate two dark surfaces, so these add a light outline.
+    raised: { boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.08), 0 2px 8px rgba(0, 0, 0, 0.4)' },
+    floating: { boxShadow: '0 0 0 1px rgba(255, 255, 255, 0.1), 0 4px 20px rgba(0, 0, 0, 0.6)' },
     primary: { boxShadow: '0 4px 14px rgba(139, 195, 74, 0.25)' },
   },
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStyles } from '../../theme';
 import { formatDistance } from '../../utils/format';
 import { getCuisineLabel, getVenueIcon, isListedOnOpenStreetMap } from '../../utils/venueOptions';
@@ -22,6 +23,7 @@ import { OpenStatus } from './OpenStatus';
 export function VenueCard({ venue, footer, style, ...pressableProps }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowLayout();
   const [cuisine] = venue.cuisines;
   const typeLabel = cuisine
     ? getCuisineLabel(cuisine, t)
@@ -30,7 +32,9 @@ export function VenueCard({ venue, footer, style, ...pressableProps }) {
   return (
     <Card padded={false} style={style}>
       <Content style={styles.content} {...pressableProps}>
-        <IconTile icon={getVenueIcon(venue)} tone={venue.isClosed ? 'neutral' : 'green'} />
+        {!isNarrow && (
+          <IconTile icon={getVenueIcon(venue)} tone={venue.isClosed ? 'neutral' : 'green'} />
+        )}
         <View style={styles.text}>
           <View style={styles.titleRow}>
             <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>

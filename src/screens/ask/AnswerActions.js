@@ -15,7 +15,12 @@ export function AnswerActions({ notes }) {
   }
   return (
     <View style={styles.row}>
-      <Button variant="secondary" label={t('common.done')} onPress={notes.stopNoting} />
+      <Button
+        variant="secondary"
+        label={t('common.done')}
+        onPress={notes.stopNoting}
+        style={styles.secondary}
+      />
       <Button
         label={t('ask.answers.addToReport')}
         disabled={!notes.hasAnswers}
@@ -29,5 +34,6 @@ export function AnswerActions({ notes }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.ms },
-    primary: { flex: 1 },
+    secondary: { flexGrow: 1 },
+    primary: { flexGrow: 3, flexShrink: 1 },
   });

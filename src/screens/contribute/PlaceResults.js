@@ -50,6 +50,7 @@ export function PlaceResults({
               : [getVenueTypeLabel(place, t), place.address].filter(Boolean).join(' · ')
           }
           value={'distanceMeters' in place ? formatDistance(place.distanceMeters) : undefined}
+          trailing={null}
           onPress={() => onSelect(place)}
         />
       ))}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Disclaimer } from '../../components/venue/Disclaimer';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useStyles } from '../../theme';
-
-const MIN_WIDTH_FOR_ICONS = 360;
 
 /** The pinned disclaimer, with the main actions once a venue that still trades has loaded. */
 export function VenueFooter({ venue }) {
@@ -15,8 +14,7 @@ export function VenueFooter({ venue }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsNarrowLayout();
 
   const openForm = () =>
     navigation.navigate('AddExperience', { venueId: venue.id, venueName: venue.name });
