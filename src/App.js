@@ -5,9 +5,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
+import { DataProvider } from './components/offline/DataProvider';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
-import { DataProvider } from './offline/DataProvider';
 import { ServicesContext } from './services/ServicesContext';
 import { ThemeProvider, useTheme } from './theme';
 

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { searchVenues } from '../api/search';
 import { PERSIST_LATEST } from '../offline/cachePolicy';
+import { CURSOR_PAGINATION } from '../offline/pagination';
 import { findLatestQuery } from '../offline/queryCache';
 import { queryKeys } from '../offline/queryKeys';
 import { getDistanceMeters } from '../utils/coordinates';
@@ -43,20 +44,19 @@ export function useNearbyVenues(origin, filters) {
   );
 
   const query = useInfiniteQuery({
+    ...CURSOR_PAGINATION,
     ...PERSIST_LATEST,
     // As a string, the filters match a prefix exactly and not as a subset.
     queryKey: [...NEARBY_KEY, JSON.stringify(filterParams), center],
     queryFn: ({ pageParam, signal }) =>
       searchVenues({ ...center, ...filterParams, cursor: pageParam }, signal),
-    initialPageParam: null,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
     enabled: center !== null,
     refetchInterval: ({ state }) => getOpenStateRefreshDelay(flattenPages(state.data), Date.now()),
   });
   const { data, dataUpdatedAt } = query;
 
   const results = useMemo(() => {
-    if (data) return { venues: flattenPages(data), updatedAt: dataUpdatedAt };
+    if (data) return { venues: data, updatedAt: dataUpdatedAt };
     return center && findLastResults(queryClient, center, filterParams);
   }, [center, data, dataUpdatedAt, filterParams, queryClient]);
 

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { DEVICE_PERSISTENCE } from './persistence';
 
 export const MAX_DRAFT_COUNT = 50;
 
@@ -43,13 +44,7 @@ export const useAssistantStore = create(
         }),
       setCardVariant: (cardVariant) => set({ cardVariant }),
     }),
-    {
-      name: 'assistant',
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
-      // useStartup rehydrates the store while the splash screen is visible.
-      skipHydration: true,
-    },
+    { ...DEVICE_PERSISTENCE, name: 'assistant', version: 1 },
   ),
 );
 

@@ -1,8 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import { DEFAULT_FILTERS } from '../utils/filters';
+
+import { DEVICE_PERSISTENCE } from './persistence';
 
 export const useFiltersStore = create(
   persist(
@@ -11,11 +12,6 @@ export const useFiltersStore = create(
       /** @param {Partial<import('../utils/filters').Filters>} changes */
       updateFilters: (changes) => set(({ filters }) => ({ filters: { ...filters, ...changes } })),
     }),
-    {
-      name: 'filters',
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
-    },
+    { ...DEVICE_PERSISTENCE, name: 'filters', version: 1 },
   ),
 );

@@ -1,9 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import { getDistanceMeters, roundCoordinates } from '../utils/coordinates';
+
+import { DEVICE_PERSISTENCE } from './persistence';
 
 /** A smaller change is within the noise of a fix, and would only repeat the search. */
 const MIN_MOVE_METERS = 25;
@@ -53,11 +54,10 @@ export const useLocationStore = create(
       clearPlace: () => set({ place: null }),
     }),
     {
+      ...DEVICE_PERSISTENCE,
       name: 'location',
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
       partialize: ({ position, place }) => ({ position, place }),
-      skipHydration: true,
     },
   ),
 );

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { DEVICE_PERSISTENCE } from './persistence';
 
 const MAX_RECENT_SEARCHES = 8;
 
@@ -29,11 +30,6 @@ export const useRecentSearchesStore = create(
 
       clearSearches: () => set({ searches: [] }),
     }),
-    {
-      name: 'recentSearches',
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
-    },
+    { ...DEVICE_PERSISTENCE, name: 'recentSearches', version: 1 },
   ),
 );

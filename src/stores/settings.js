@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { DEVICE_PERSISTENCE } from './persistence';
 
 /** Preferences of this device, independent of the account. */
 export const useSettingsStore = create(
@@ -20,12 +21,6 @@ export const useSettingsStore = create(
         set({ disclaimerAcceptedAt: isAccepted ? new Date().toISOString() : null }),
       completeOnboarding: () => set({ hasCompletedOnboarding: true }),
     }),
-    {
-      name: 'settings',
-      version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
-      // useStartup rehydrates the store while the splash screen is visible.
-      skipHydration: true,
-    },
+    { ...DEVICE_PERSISTENCE, name: 'settings', version: 1 },
   ),
 );

@@ -38,10 +38,3 @@ export function getWiderRadius(radius) {
   if (radius >= MAX_RADIUS_KM) return null;
   return RADIUS_OPTIONS_KM.find((option) => option >= 4 * radius) ?? MAX_RADIUS_KM;
 }
-
-/** Adds or removes `value`. The result is sorted, so that equal selections share a cache key. */
-export function toggleValue(values, value) {
-  return values.includes(value)
-    ? values.filter((other) => other !== value)
-    : [...values, value].sort();
-}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '../../src/components/ToastHost';
-import { DataProvider } from '../../src/offline/DataProvider';
+import { DataProvider } from '../../src/components/offline/DataProvider';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { saveSession } from '../../src/stores/session';
 import { ThemeProvider } from '../../src/theme';

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../../theme';
-import { AppText } from '../AppText';
+import { FieldGroup } from '../FieldGroup';
 import { SegmentedControl } from '../SegmentedControl';
 
 const ANSWERS = ['yes', 'no', 'unsure'];
@@ -18,32 +16,18 @@ const ANSWERS = ['yes', 'no', 'unsure'];
  */
 export function AnswerControl({ label, hideLabel = false, hint, value, onChange }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const options = ANSWERS.map((answer) => ({
     value: answer,
     label: t(`guidance.answer.${answer}`),
   }));
-  return (
-    <View style={styles.question}>
-      {!hideLabel && (
-        <View>
-          <AppText variant="bodyStrong">{label}</AppText>
-          {hint ? (
-            <AppText variant="small" color="textMuted">
-              {hint}
-            </AppText>
-          ) : null}
-        </View>
-      )}
-      <SegmentedControl
-        showCheck
-        label={label}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </View>
+  const control = (
+    <SegmentedControl showCheck label={label} options={options} value={value} onChange={onChange} />
+  );
+  return hideLabel ? (
+    control
+  ) : (
+    <FieldGroup label={label} hint={hint}>
+      {control}
+    </FieldGroup>
   );
 }
-
-const createStyles = ({ spacing }) => StyleSheet.create({ question: { gap: spacing.sm } });

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { Share } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { useStyles } from '../../theme';
+import { ChipRow } from '../../components/ChipRow';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { showToast } from '../../utils/toast';
 
 export function DraftActions({ draftText, language }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
 
   async function copyDraft() {
     try {
@@ -32,7 +31,7 @@ export function DraftActions({ draftText, language }) {
   }
 
   return (
-    <View style={styles.actions}>
+    <ChipRow>
       <Chip icon="content-copy" label={t('ask.copy')} onPress={copyDraft} />
       <Chip icon="share-variant-outline" label={t('ask.share')} onPress={shareDraft} />
       <Chip
@@ -40,11 +39,6 @@ export function DraftActions({ draftText, language }) {
         label={t('ask.showCard')}
         onPress={() => navigation.navigate('DiningCard', { language })}
       />
-    </View>
+    </ChipRow>
   );
 }
-
-const createStyles = ({ spacing }) =>
-  StyleSheet.create({
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  });

@@ -1,8 +1,8 @@
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { FieldGroup } from '../../components/FieldGroup';
+import { toggleItem } from '../../utils/toggleItem';
 
-import { ChipRow } from './ChipRow';
-import { FieldGroup } from './FieldGroup';
-import { toggleItem } from './toggleItem';
 import { useField } from './useField';
 
 /**

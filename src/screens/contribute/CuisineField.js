@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { FieldGroup } from '../../components/FieldGroup';
 import { Sheet } from '../../components/Sheet';
-import { CUISINES, getCuisineLabel } from '../../utils/venueOptions';
+import { toggleItem } from '../../utils/toggleItem';
+import { getCuisineLabel, getSortedCuisines } from '../../utils/venueOptions';
 
-import { ChipRow } from './ChipRow';
-import { FieldGroup } from './FieldGroup';
 import { MAX_CUISINE_COUNT } from './formRules';
-import { toggleItem } from './toggleItem';
 import { useField } from './useField';
 
 export function CuisineField({ control }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { value: cuisines, error, onChange } = useField(control, 'cuisines');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = t('contribute.venue.cuisine');
@@ -45,7 +45,7 @@ export function CuisineField({ control }) {
         onClose={closeSheet}
         footer={<Button label={t('common.done')} onPress={closeSheet} />}
       >
-        <ChipRow>{CUISINES.map(renderChip)}</ChipRow>
+        <ChipRow>{getSortedCuisines(t, i18n.language).map(renderChip)}</ChipRow>
       </Sheet>
     </FieldGroup>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ErrorState } from '../../components/ErrorState';
+import { FieldGroup } from '../../components/FieldGroup';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { Skeleton } from '../../components/Skeleton';
@@ -13,7 +14,6 @@ import { useStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { formatDistance } from '../../utils/format';
 
-import { FieldGroup } from './FieldGroup';
 import { useField } from './useField';
 
 /** Picks the other listing of `venue` among the venues around it. */

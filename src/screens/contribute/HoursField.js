@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FieldGroup } from '../../components/FieldGroup';
 import { ALL_DAYS, formatOpeningPeriods, parseOpeningPeriods } from '../../utils/openingPeriods';
 
-import { FieldGroup } from './FieldGroup';
 import { OpeningPeriodEditor } from './OpeningPeriodEditor';
 import { useField } from './useField';
 

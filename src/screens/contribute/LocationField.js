@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { FieldGroup } from '../../components/FieldGroup';
 import { LocationPreview } from '../../components/venue/LocationPreview';
 
-import { FieldGroup } from './FieldGroup';
 import { PinPickerModal } from './PinPickerModal';
 import { useField } from './useField';
 

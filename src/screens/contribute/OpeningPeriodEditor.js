@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { IconButton } from '../../components/IconButton';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useServices } from '../../services/ServicesContext';
 import { useStyles } from '../../theme';
 import { formatClockTime } from '../../utils/format';
 import { formatWeekday } from '../../utils/hoursFormat';
 import { ALL_DAYS } from '../../utils/openingPeriods';
-
-import { ChipRow } from './ChipRow';
-import { toggleItem } from './toggleItem';
+import { toggleItem } from '../../utils/toggleItem';
 
 function getPeriodNote({ days, opens, closes }, t) {
   if (days.length === 0) return t('contribute.hours.noDays');
@@ -26,13 +26,14 @@ export function OpeningPeriodEditor({ period, onChange, onRemove }) {
   const { DatePicker } = useServices();
   const styles = useStyles(createStyles);
   const [editedTimeField, setEditedTimeField] = useState(null);
+  const isNarrow = useIsNarrowLayout();
   const note = getPeriodNote(period, t);
 
   const renderTime = (field) => {
     const time = formatClockTime(period[field]);
     return (
       <Chip
-        icon="clock-outline"
+        icon={isNarrow ? undefined : 'clock-outline'}
         label={time}
         aria-label={t(`contribute.hours.timeLabel.${field}`, { time })}
         onPress={() => setEditedTimeField(field)}

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
+import { FieldGroup } from '../../components/FieldGroup';
 import { useServices } from '../../services/ServicesContext';
 import { countDaysSince, toIsoDate } from '../../utils/dates';
 import { formatDate } from '../../utils/format';
 
-import { ChipRow } from './ChipRow';
-import { FieldGroup } from './FieldGroup';
 import { useField } from './useField';
 
 function getDateDaysAgo(dayCount) {

@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Chip } from '../../components/Chip';
-import { useStyles } from '../../theme';
+import { ChipRow } from '../../components/ChipRow';
 
 import { SectionTitle } from './SectionTitle';
 
@@ -11,11 +9,10 @@ import { SectionTitle } from './SectionTitle';
  * @param {unknown[]} props.selectedValues
  */
 export function FilterChipGroup({ title, options, selectedValues, onPress }) {
-  const styles = useStyles(createStyles);
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <View role="group" aria-label={title} style={styles.chips}>
+      <ChipRow role="group" aria-label={title}>
         {options.map(({ value, label }) => (
           <Chip
             key={value}
@@ -24,10 +21,7 @@ export function FilterChipGroup({ title, options, selectedValues, onPress }) {
             onPress={() => onPress(value)}
           />
         ))}
-      </View>
+      </ChipRow>
     </>
   );
 }
-
-const createStyles = ({ spacing }) =>
-  StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });

@@ -11,10 +11,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Toggle } from '../../components/Toggle';
 import { useFiltersStore } from '../../stores/filters';
 import { useStyles } from '../../theme';
-import { DEFAULT_FILTERS, RADIUS_OPTIONS_KM, toggleValue } from '../../utils/filters';
+import { DEFAULT_FILTERS, RADIUS_OPTIONS_KM } from '../../utils/filters';
 import { formatDistance } from '../../utils/format';
 import { PRACTICE_ICONS } from '../../utils/practices';
-import { CUISINES, DIETARY_TAGS, MEAL_TYPES } from '../../utils/venueOptions';
+import { toggleItem } from '../../utils/toggleItem';
+import { DIETARY_TAGS, getSortedCuisines, MEAL_TYPES } from '../../utils/venueOptions';
 
 import { FilterChipGroup } from './FilterChipGroup';
 import { GuidanceFilter } from './GuidanceFilter';
@@ -39,13 +40,14 @@ export function FiltersScreen({ navigation }) {
 
   const getChipGroupProps = (name) => ({
     selectedValues: draft[name],
-    onPress: (value) => updateDraft({ [name]: toggleValue(draft[name], value) }),
+    // Sorted, so that equal selections share a cache key.
+    onPress: (value) => updateDraft({ [name]: toggleItem(draft[name], value).sort() }),
   });
 
-  const cuisineOptions = CUISINES.map((value) => ({
+  const cuisineOptions = getSortedCuisines(t, i18n.language).map((value) => ({
     value,
     label: t(`guidance.cuisine.${value}`),
-  })).sort((first, second) => first.label.localeCompare(second.label, i18n.language));
+  }));
 
   const footer = (
     <View style={styles.actions}>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { useStyles } from '../../theme';
+import { useStyles } from '../theme';
+
+import { AppText } from './AppText';
 
 /** The label, hint and error around a control that is not a text field. */
 export function FieldGroup({ label, hint, error, children }) {

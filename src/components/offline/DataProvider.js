@@ -1,17 +1,16 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useUserRefresh } from '../hooks/account';
-import { useSavedVenueDownload } from '../hooks/savedVenues';
-import { useReceiptRecovery } from '../hooks/supporter';
-import { i18n } from '../i18n';
-import { useServices } from '../services/ServicesContext';
-import { showToast } from '../utils/toast';
-
-import { startDataLayer } from './dataLayer';
-import { subscribeToDeviceState } from './deviceState';
-import { createQueryClient } from './queryCache';
-import { createSerialRunner } from './serialRunner';
+import { useUserRefresh } from '../../hooks/account';
+import { useSavedVenueDownload } from '../../hooks/savedVenues';
+import { useReceiptRecovery } from '../../hooks/supporter';
+import { i18n } from '../../i18n';
+import { startDataLayer } from '../../offline/dataLayer';
+import { subscribeToDeviceState } from '../../offline/deviceState';
+import { createQueryClient } from '../../offline/queryCache';
+import { createSerialRunner } from '../../offline/serialRunner';
+import { useServices } from '../../services/ServicesContext';
+import { showToast } from '../../utils/toast';
 
 // The data layer's stores are shared, so one instance must stop before the next one starts.
 const runLifecycleStep = createSerialRunner();

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useStyles } from '../../theme';
+import { useStyles } from '../theme';
 
 /** Lays chips out in wrapping rows. It takes the props of View. */
 export function ChipRow(viewProps) {
