@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMapPoint } from '../server/fixtures';
-import { answerQuestion, openFromAddMenu, pressButton, pressRadio } from '../support/contributions';
+import { answerQuestion, openFromAddMenu } from '../support/contributions';
+import { pressButton, pressRadio } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerQuestion, pressButton, renderReportForm } from '../support/contributions';
+import { answerQuestion, renderReportForm } from '../support/contributions';
+import { pressButton } from '../support/interactions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderVenueDetail } from '../support/contributions';
+import { renderVenueDetail } from '../support/contributions';
+import { pressButton } from '../support/interactions';
 import { signInThroughForm } from '../support/signIn';
 import { setUpTestServer } from '../support/testServer';
 

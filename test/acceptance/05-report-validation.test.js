@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { toIsoDate } from '../../src/utils/dates';
-import { pressButton, pressRadio, renderReportForm, typeText } from '../support/contributions';
+import { renderReportForm } from '../support/contributions';
+import { pressButton, pressRadio, typeText } from '../support/interactions';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { findListCard, openList, openSavedTab, openVenue, pressButton } from '../support/lists';
+import { pressButton } from '../support/interactions';
+import { findListCard, openList, openSavedTab, openVenue } from '../support/lists';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 

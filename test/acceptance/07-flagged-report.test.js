@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  openFromProfile,
-  pressButton,
-  pressRadio,
-  renderVenueDetail,
-} from '../support/contributions';
+import { openFromProfile, renderVenueDetail } from '../support/contributions';
+import { pressButton, pressRadio } from '../support/interactions';
 import { setUpTestServer } from '../support/testServer';
 
 const COMMENT = 'Cheap watches for sale';

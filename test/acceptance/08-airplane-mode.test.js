@@ -1,7 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { waitForCacheWrite } from '../support/cache';
-import { openList, openVenue, pressButton } from '../support/lists';
+import { pressButton } from '../support/interactions';
+import { openList, openVenue } from '../support/lists';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 

@@ -1,25 +1,14 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
+import { pressButton, pressRadio } from './interactions';
 import { renderApp } from './renderApp';
-
-export async function pressButton(name) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function pressRadio(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function typeText(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export function getAnswerOption(question, answer) {
   return within(screen.getByLabelText(question)).getByRole('radio', { name: answer });
 }
 
 export async function answerQuestion(question, answer) {
-  await fireEvent.press(getAnswerOption(question, answer));
+  await userEvent.press(getAnswerOption(question, answer));
 }
 
 /** Starts the app on the detail screen of `venue`, and waits for the venue to load. */
@@ -39,14 +28,14 @@ export async function renderReportForm(options) {
 
 /** Opens the screen that the Profile row `name` leads to. */
 export async function openFromProfile(name) {
-  await fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
   await pressButton(name);
 }
 
 /** Opens the screen that the item `name` of the tab bar's add menu leads to. */
 export async function openFromAddMenu(name) {
   await pressButton('Add');
-  await fireEvent.press(
+  await userEvent.press(
     within(screen.getByLabelText('Help the next diner')).getByRole('button', { name }),
   );
 }

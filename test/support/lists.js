@@ -2,10 +2,6 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 const LIST_CARD_NAME = /^(.+?), \d+ venues?/;
 
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function openSavedTab() {
   await userEvent.press(await screen.findByRole('tab', { name: 'Saved' }));
 }

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { waitForCacheWrite } from '../../../test/support/cache';
 import { buildReportSubmission } from '../../../test/support/dataLayer';
-import { pressButton } from '../../../test/support/lists';
+import { pressButton } from '../../../test/support/interactions';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { setUpTestServer } from '../../../test/support/testServer';
 import { Button } from '../../components/Button';

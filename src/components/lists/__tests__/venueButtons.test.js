@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/support/lists';
+import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { signInThroughForm } from '../../../../test/support/signIn';
 import { setUpTestServer } from '../../../../test/support/testServer';

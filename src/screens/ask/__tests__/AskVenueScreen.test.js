@@ -5,6 +5,7 @@ import { Share } from 'react-native';
 import { buildVenue } from '../../../../test/server/fixtures';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { waitForCacheWrite } from '../../../../test/support/cache';
+import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 
@@ -15,7 +16,6 @@ const DISPUTE_BADGE = 'Diners disagree on cross-contact here';
 
 const server = setUpTestServer();
 
-const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const countAssistRequests = () => server.requests.filter(({ path }) => path === '/assist').length;
 
 /** Opens Ask Venue for an Italian venue whose diners disagree on cross-contact controls. */
@@ -24,11 +24,11 @@ async function openAskVenue() {
   const venue = server.addVenue({ countryCode: 'IT', tallies });
   const url = `crumbwise://venues/${venue.id}`;
   const app = await renderApp({ server, url });
-  await press('button', 'Ask venue');
+  await pressControl('button', 'Ask venue');
 
   async function reopenAfterRestart() {
     await app.restartApp({ url });
-    await press('button', 'Ask venue');
+    await pressControl('button', 'Ask venue');
   }
   return { reopenAfterRestart };
 }
@@ -61,7 +61,7 @@ test('the questions are labelled as machine-translated', async () => {
 test('with no topic, the screen asks for one and keeps the disclaimer', async () => {
   await openLoadedAskVenue();
 
-  await press('checkbox', 'Prep areas');
+  await pressControl('checkbox', 'Prep areas');
 
   expect(screen.getByText('What would you like to know?')).toBeOnTheScreen();
   expect(screen.getByText(/always confirm with staff/)).toBeOnTheScreen();
@@ -70,8 +70,8 @@ test('with no topic, the screen asks for one and keeps the disclaimer', async ()
 test("the staff's language can be changed", async () => {
   await openLoadedAskVenue();
 
-  await press('button', 'Staff language: Italian');
-  await press('radio', 'Japanese');
+  await pressControl('button', 'Staff language: Italian');
+  await pressControl('radio', 'Japanese');
 
   expect(
     screen.getByText('グルテンフリーの料理は、別の場所で調理していますか？'),
@@ -82,7 +82,7 @@ test("the user's own question is shown as typed, without a request", async () =>
   await openLoadedAskVenue();
   const requestCount = countAssistRequests();
 
-  await press('checkbox', 'My own');
+  await pressControl('checkbox', 'My own');
   await userEvent.type(screen.getByLabelText('Your own question'), 'any GF beer?');
 
   expect(screen.getByText('any GF beer?')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ test("the user's own question is shown as typed, without a request", async () =>
 test("Copy takes the questions in the staff's language", async () => {
   await openLoadedAskVenue();
 
-  await press('button', 'Copy');
+  await pressControl('button', 'Copy');
 
   expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringContaining(`2. ${PREP_QUESTION}`));
   expect(await screen.findByText('Copied')).toBeOnTheScreen();
@@ -102,8 +102,8 @@ test('Share sends the whole message', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await openLoadedAskVenue();
 
-  await press('radio', 'Send a message');
-  await press('button', 'Share');
+  await pressControl('radio', 'Send a message');
+  await pressControl('button', 'Share');
 
   expect(share).toHaveBeenLastCalledWith({
     message: expect.stringMatching(/^Buongiorno.+zona separata.+Grazie mille/s),
@@ -114,7 +114,7 @@ test('a failed Share suggests copying', async () => {
   jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity found'));
   await openLoadedAskVenue();
 
-  await press('button', 'Share');
+  await pressControl('button', 'Share');
 
   expect(await screen.findByText(/You can copy the text instead/)).toBeOnTheScreen();
 });
@@ -123,16 +123,16 @@ test("retrying after a failure shows the server's questions", async () => {
   server.failNext('POST /assist', { status: 500, code: 'internal_error' });
   await openAskVenue();
 
-  await press('button', /Tap to try again/);
+  await pressControl('button', /Tap to try again/);
 
   expect(await screen.findByText(DISPUTE_BADGE)).toBeOnTheScreen();
 });
 
 test('the draft survives a restart', async () => {
   const { reopenAfterRestart } = await openLoadedAskVenue();
-  await press('checkbox', 'My own');
+  await pressControl('checkbox', 'My own');
   await fireEvent.changeText(screen.getByLabelText('Your own question'), 'any GF beer?');
-  await press('radio', 'Send a message');
+  await pressControl('radio', 'Send a message');
 
   await reopenAfterRestart();
 
@@ -152,7 +152,7 @@ test("the server's questions are available offline after a restart", async () =>
 
 test('every control has a role and a label', async () => {
   await openLoadedAskVenue();
-  await press('checkbox', 'My own');
+  await pressControl('checkbox', 'My own');
 
   await waitFor(() => expect(findAccessibilityProblems()).toEqual([]));
 });

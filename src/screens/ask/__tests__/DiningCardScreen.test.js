@@ -1,7 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
+import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 
@@ -9,19 +10,17 @@ jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const server = setUpTestServer();
 
-const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
-
 async function openCard() {
-  await press('tab', 'Ask');
-  await press('button', 'Dining card');
+  await pressControl('tab', 'Ask');
+  await pressControl('button', 'Dining card');
 }
 
 async function openCardOffline(languageName) {
   const app = await renderApp({ server });
   await act(() => server.setAirplaneMode(true));
   await openCard();
-  await press('button', 'Staff language: English');
-  await press('radio', languageName);
+  await pressControl('button', 'Staff language: English');
+  await pressControl('radio', languageName);
   return app;
 }
 
@@ -32,7 +31,7 @@ test.each([
 ])('the variant "%s" shows both languages offline', async (variant, title, translation) => {
   await openCardOffline('Italian');
 
-  await press('radio', variant);
+  await pressControl('radio', variant);
 
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
   expect(screen.getByText(translation)).toBeOnTheScreen();
@@ -65,7 +64,7 @@ test('Arabic runs right to left above a left-to-right translation', async () => 
 
 test('the variant survives a restart', async () => {
   const { restartApp } = await openCardOffline('English');
-  await press('radio', 'My child');
+  await pressControl('radio', 'My child');
 
   await restartApp();
   await openCard();

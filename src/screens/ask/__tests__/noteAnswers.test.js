@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
+import { pressControl } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { signInThroughForm } from '../../../../test/support/signIn';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -15,8 +16,6 @@ const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
 
 const server = setUpTestServer();
 
-const press = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
-
 async function answerQuestion(question, answer) {
   const group = await screen.findByLabelText(question);
   await userEvent.press(within(group).getByRole('radio', { name: answer }));
@@ -30,18 +29,18 @@ async function findSelectedAnswer(label) {
 async function startNotingAtVenue({ user } = {}) {
   const venue = server.addVenue({ countryCode: 'IT', cuisines: ['italian'] });
   await renderApp({ server, user, url: `crumbwise://venues/${venue.id}` });
-  await press('button', 'Ask venue');
-  await press('button', 'Note answers');
+  await pressControl('button', 'Ask venue');
+  await pressControl('button', 'Note answers');
   return venue;
 }
 
 async function addAnswerFromAskTab() {
   server.addVenue({ name: 'Forno Verde' });
   await renderApp({ server, user: server.addUser() });
-  await press('tab', 'Ask');
-  await press('button', 'Note answers');
+  await pressControl('tab', 'Ask');
+  await pressControl('button', 'Note answers');
   await answerQuestion(PREP_QUESTION, 'No');
-  await press('button', 'Add to report');
+  await pressControl('button', 'Add to report');
 }
 
 test('nothing can be added to a report before an answer is noted', async () => {
@@ -61,7 +60,7 @@ test('only the answered question fills Add Experience', async () => {
   await startNotingAtVenue({ user: server.addUser() });
 
   await answerQuestion(PREP_QUESTION, 'Yes');
-  await press('button', 'Add to report');
+  await pressControl('button', 'Add to report');
 
   expect(await findSelectedAnswer(PREP_FIELD)).toHaveAccessibleName('Yes');
   expect(await findSelectedAnswer(CONTROLS_FIELD)).toBeNull();
@@ -71,7 +70,7 @@ test('an answer without a report field fills the comment', async () => {
   await startNotingAtVenue({ user: server.addUser() });
 
   await answerQuestion(PASTA_QUESTION, 'No');
-  await press('button', 'Add to report');
+  await pressControl('button', 'Add to report');
 
   expect(await screen.findByDisplayValue(`${PASTA_QUESTION} – No`)).toBeOnTheScreen();
 });
@@ -80,7 +79,7 @@ test("a guest's answers fill Add Experience after sign-in", async () => {
   await startNotingAtVenue();
   await answerQuestion(PREP_QUESTION, 'No');
 
-  await press('button', 'Add to report');
+  await pressControl('button', 'Add to report');
   await signInThroughForm(server, 'traveller@example.org');
 
   expect(await findSelectedAnswer(PREP_FIELD)).toHaveAccessibleName('No');
@@ -90,8 +89,8 @@ test('answers remain after Done', async () => {
   await startNotingAtVenue();
   await answerQuestion(PREP_QUESTION, 'Yes');
 
-  await press('button', 'Done');
-  await press('button', 'Note answers');
+  await pressControl('button', 'Done');
+  await pressControl('button', 'Note answers');
 
   expect(await findSelectedAnswer(PREP_QUESTION)).toHaveAccessibleName('Yes');
 });
@@ -100,7 +99,7 @@ test('Clear answers removes them', async () => {
   await startNotingAtVenue();
   await answerQuestion(PREP_QUESTION, 'Yes');
 
-  await press('button', 'Clear answers');
+  await pressControl('button', 'Clear answers');
 
   expect(await findSelectedAnswer(PREP_QUESTION)).toBeNull();
 });
@@ -108,11 +107,11 @@ test('Clear answers removes them', async () => {
 test('answers from an earlier visit are discarded', async () => {
   const venue = await startNotingAtVenue();
   await answerQuestion(PREP_QUESTION, 'Yes');
-  await press('button', 'Done');
+  await pressControl('button', 'Done');
   const { updateDraft } = useAssistantStore.getState();
   await act(() => updateDraft(venue.id, { answeredAt: Date.now() - TWO_DAYS_MS }));
 
-  await press('button', 'Note answers');
+  await pressControl('button', 'Note answers');
 
   expect(await findSelectedAnswer(PREP_QUESTION)).toBeNull();
 });
@@ -120,7 +119,7 @@ test('answers from an earlier visit are discarded', async () => {
 test('from the Ask tab, the answers fill Add Experience for the chosen venue', async () => {
   await addAnswerFromAskTab();
 
-  await press('button', /Forno Verde/);
+  await pressControl('button', /Forno Verde/);
 
   expect(await findSelectedAnswer(PREP_FIELD)).toHaveAccessibleName('No');
 });
@@ -128,42 +127,42 @@ test('from the Ask tab, the answers fill Add Experience for the chosen venue', a
 test('the Ask tab keeps its answers if no venue is chosen', async () => {
   await addAnswerFromAskTab();
 
-  await press('button', 'Close');
-  await press('button', 'Note answers');
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Note answers');
 
   expect(await findSelectedAnswer(PREP_QUESTION)).toHaveAccessibleName('No');
 });
 
 test('the Ask tab does not offer passed-on answers for the next venue', async () => {
   await addAnswerFromAskTab();
-  await press('button', /Forno Verde/);
+  await pressControl('button', /Forno Verde/);
   await screen.findByLabelText(PREP_FIELD);
 
-  await press('button', 'Close');
-  await press('button', 'Discard');
-  await press('button', 'Back');
-  await press('button', 'Note answers');
+  await pressControl('button', 'Close');
+  await pressControl('button', 'Discard');
+  await pressControl('button', 'Back');
+  await pressControl('button', 'Note answers');
 
   expect(await findSelectedAnswer(PREP_QUESTION)).toBeNull();
 });
 
 test("a rewritten question does not inherit the previous question's answer", async () => {
   await renderApp({ server });
-  await press('tab', 'Ask');
-  await press('checkbox', 'My own');
+  await pressControl('tab', 'Ask');
+  await pressControl('checkbox', 'My own');
   await fireEvent.changeText(
     screen.getByLabelText('Your own question'),
     'Is the bread gluten-free?',
   );
-  await press('button', 'Note answers');
+  await pressControl('button', 'Note answers');
   await answerQuestion('Is the bread gluten-free?', 'Yes');
-  await press('button', 'Done');
+  await pressControl('button', 'Done');
 
   await fireEvent.changeText(
     screen.getByLabelText('Your own question'),
     'Is the beer gluten-free?',
   );
-  await press('button', 'Note answers');
+  await pressControl('button', 'Note answers');
 
   expect(await findSelectedAnswer('Is the beer gluten-free?')).toBeNull();
 });

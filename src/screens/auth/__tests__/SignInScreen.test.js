@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
+import { pressButton } from '../../../../test/support/interactions';
 import { renderWithProviders } from '../../../../test/support/renderWithProviders';
 import {
   enterCode,
@@ -18,7 +19,6 @@ const EMAIL = 'ana@example.org';
 
 const server = setUpTestServer();
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const findRequests = (path) => server.requests.filter((request) => request.path === path);
 
 function GuardedButton({ action }) {

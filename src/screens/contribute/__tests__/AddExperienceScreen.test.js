@@ -4,12 +4,10 @@ import { findAccessibilityProblems } from '../../../../test/support/accessibilit
 import {
   answerQuestion,
   getAnswerOption,
-  pressButton,
-  pressRadio,
   renderReportForm,
   renderVenueDetail,
-  typeText,
 } from '../../../../test/support/contributions';
+import { pressButton, pressRadio, typeText } from '../../../../test/support/interactions';
 import { renderWithProviders } from '../../../../test/support/renderWithProviders';
 import { signInThroughForm } from '../../../../test/support/signIn';
 import { setUpTestServer } from '../../../../test/support/testServer';

@@ -3,12 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildMapPoint } from '../../../../test/server/fixtures';
 import { panMap } from '../../../../test/support/FakeWebView';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
-import {
-  openFromAddMenu,
-  pressButton,
-  pressRadio,
-  typeText,
-} from '../../../../test/support/contributions';
+import { openFromAddMenu } from '../../../../test/support/contributions';
+import { pressButton, pressRadio, typeText } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 

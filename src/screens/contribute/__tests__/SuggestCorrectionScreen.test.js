@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  pressButton,
-  pressRadio,
-  renderVenueDetail,
-  typeText,
-} from '../../../../test/support/contributions';
+import { renderVenueDetail } from '../../../../test/support/contributions';
+import { pressButton, pressRadio, typeText } from '../../../../test/support/interactions';
 import { setUpTestServer } from '../../../../test/support/testServer';
 
 const server = setUpTestServer();

@@ -4,6 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { emitMapEvent, getMapState, panMap } from '../../../../test/support/FakeWebView';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { waitForCacheWrite } from '../../../../test/support/cache';
+import { pressButton } from '../../../../test/support/interactions';
 import { HELSINKI, setDeviceLocation } from '../../../../test/support/location';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -12,8 +13,6 @@ import { MapEvent } from '../../../map/protocol';
 const server = setUpTestServer();
 
 const ROME = { lat: 41.89, lng: 12.51 };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('results', () => {
   test('lists the nearest venue first', async () => {

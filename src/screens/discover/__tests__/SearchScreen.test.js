@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getMapState } from '../../../../test/support/FakeWebView';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
+import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { searchPlaces } from '../../../api/geo';
@@ -15,7 +16,6 @@ const server = setUpTestServer();
 const SEARCH_LABEL = 'Search venue, town or postcode';
 const FAR_FROM_ORIGIN = { lat: 60.4 };
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getSearchField = () => screen.getByPlaceholderText('Venue, town or postcode');
 
 async function searchFor(query, options) {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCorrection } from '../../../../test/server/fixtures';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
-import { pressButton, pressRadio, typeText } from '../../../../test/support/contributions';
+import { pressButton, pressRadio, typeText } from '../../../../test/support/interactions';
 import { renderWithProviders } from '../../../../test/support/renderWithProviders';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { ModerationScreen } from '../ModerationScreen';

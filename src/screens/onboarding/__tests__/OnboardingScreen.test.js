@@ -3,6 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
+import { pressButton } from '../../../../test/support/interactions';
 import { setDeviceLocation } from '../../../../test/support/location';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -10,7 +11,6 @@ import { useLocationStore } from '../../../stores/location';
 
 const server = setUpTestServer();
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const findDiscoverTab = () => screen.findByRole('tab', { name: 'Discover' });
 
 function swipeCard(translationX) {

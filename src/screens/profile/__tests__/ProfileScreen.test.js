@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { setDeviceLocale } from '../../../../test/support/device';
+import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { signInThroughForm } from '../../../../test/support/signIn';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -12,7 +13,6 @@ import { darkPalette } from '../../../theme/palettes';
 
 const server = setUpTestServer();
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const openProfileTab = () => userEvent.press(screen.getByRole('tab', { name: 'Profile' }));
 
 async function openProfile(user) {
@@ -79,7 +79,8 @@ describe('display name', () => {
     await pressButton('Change display name');
     await fireEvent.changeText(screen.getByLabelText('Display name'), 'Ana');
 
-    await fireEvent(screen.getByLabelText('Display name'), 'requestClose');
+    const [modal] = screen.container.queryAll(({ type }) => type === 'Modal');
+    await fireEvent(modal, 'requestClose');
 
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Ana');
   });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { buildReportSubmission, buildVenueSubmission } from '../../../../test/support/dataLayer';
-import { openSavedTab, pressButton } from '../../../../test/support/lists';
+import { pressButton } from '../../../../test/support/interactions';
+import { openSavedTab } from '../../../../test/support/lists';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { storeSubmission } from '../../../offline/submissionQueue';

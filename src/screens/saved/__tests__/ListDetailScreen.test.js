@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSubscription } from '../../../../test/server/fixtures';
 import { emitMapEvent, getMapState } from '../../../../test/support/FakeWebView';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
-import { getListNames, openList, openVenue, pressButton } from '../../../../test/support/lists';
+import { pressButton } from '../../../../test/support/interactions';
+import { getListNames, openList, openVenue } from '../../../../test/support/lists';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 

@@ -3,13 +3,13 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { buildSubscription } from '../../../../test/server/fixtures';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { waitForCacheWrite } from '../../../../test/support/cache';
+import { pressButton } from '../../../../test/support/interactions';
 import {
   findListCard,
   getListNames,
   openList,
   openSavedTab,
   openVenue,
-  pressButton,
 } from '../../../../test/support/lists';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';

@@ -3,7 +3,7 @@ import * as Linking from 'expo-linking';
 
 import { buildSubscription } from '../../../../test/server/fixtures';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
-import { pressButton } from '../../../../test/support/lists';
+import { pressButton } from '../../../../test/support/interactions';
 import { renderWithProviders } from '../../../../test/support/renderWithProviders';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { SupporterRow } from '../../../components/supporter/SupporterRow';

@@ -1,12 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  openFromProfile,
-  pressButton,
-  pressRadio,
-  renderVenueDetail,
-  typeText,
-} from '../../../../test/support/contributions';
+import { openFromProfile, renderVenueDetail } from '../../../../test/support/contributions';
+import { pressButton, pressRadio, typeText } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { signInThroughForm } from '../../../../test/support/signIn';
 import { setUpTestServer } from '../../../../test/support/testServer';

@@ -5,7 +5,8 @@ import * as Linking from 'expo-linking';
 import { Share } from 'react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
-import { pressButton, renderVenueDetail } from '../../../../test/support/contributions';
+import { renderVenueDetail } from '../../../../test/support/contributions';
+import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 

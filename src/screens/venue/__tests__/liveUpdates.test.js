@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { pressButton, renderVenueDetail } from '../../../../test/support/contributions';
+import { renderVenueDetail } from '../../../../test/support/contributions';
+import { pressButton } from '../../../../test/support/interactions';
 import { getOpenSockets } from '../../../../test/support/socket';
 import { setUpTestServer } from '../../../../test/support/testServer';
 
