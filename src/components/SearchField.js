@@ -10,6 +10,7 @@ export function SearchField({ value, onChangeText, ...fieldProps }) {
   const { t } = useTranslation();
   return (
     <TextField
+      round
       icon="magnify"
       autoCapitalize="none"
       autoCorrect={false}

@@ -12,6 +12,7 @@ import { Icon } from './Icon';
  * @param {object} props Also takes the props and the ref of TextInput.
  * @param {string} props.label
  * @param {boolean} [props.hideLabel] Keeps the label for screen readers only.
+ * @param {boolean} [props.round] Makes the box a capsule.
  * @param {string} [props.hint]
  * @param {string} [props.error] Replaces the hint.
  * @param {number} [props.limit] Shows a code point counter. It does not truncate the value.
@@ -21,6 +22,7 @@ import { Icon } from './Icon';
 export function TextField({
   label,
   hideLabel = false,
+  round = false,
   hint,
   error,
   limit,
@@ -41,7 +43,14 @@ export function TextField({
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && <AppText variant="bodyStrong">{label}</AppText>}
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          round && styles.round,
+          isFocused && styles.focused,
+          error && styles.invalid,
+        ]}
+      >
         {icon && <Icon name={icon} size={20} color="textMuted" style={styles.icon} />}
         <TextInput
           aria-label={label}
@@ -96,6 +105,7 @@ const createStyles = ({ colors, isRtl, radius, sizes, spacing, typography }) =>
       borderColor: colors.inputBorder,
       backgroundColor: colors.surface,
     },
+    round: { paddingStart: spacing.xs, borderRadius: radius.capsule },
     focused: { borderColor: colors.green, boxShadow: `0 0 0 1px ${colors.green}` },
     invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
     icon: { marginStart: spacing.ms },

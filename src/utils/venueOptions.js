@@ -87,6 +87,13 @@ export function getCuisineLabel(slug, t) {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
+/** Returns CUISINES in the alphabetical order of their labels in `language`. */
+export function getSortedCuisines(t, language) {
+  return [...CUISINES].sort((first, second) =>
+    getCuisineLabel(first, t).localeCompare(getCuisineLabel(second, t), language),
+  );
+}
+
 /** Returns the category followed by up to `cuisineLimit` cuisines, e.g. "Restaurant · Italian". */
 export function getVenueTypeLabel({ category, cuisines = [] }, t, cuisineLimit = 1) {
   const cuisineLabels = cuisines.slice(0, cuisineLimit).map((slug) => getCuisineLabel(slug, t));

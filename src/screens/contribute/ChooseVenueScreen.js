@@ -62,7 +62,7 @@ export function ChooseVenueScreen({ navigation, route }) {
         title={isUsingCache ? t('contribute.choose.cached') : undefined}
         places={isUsingCache ? cachedVenues : query.venues}
         query={query}
-        emptyMessage={origin ? t('contribute.choose.empty') : t('contribute.search.noArea')}
+        emptyMessage={t('contribute.choose.empty')}
         onSelect={(venue) => openForm({ venueId: venue.id, venueName: venue.name })}
       />
     </Screen>

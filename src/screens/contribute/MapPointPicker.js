@@ -48,7 +48,7 @@ export function MapPointPicker({ navigation, params: { experience, name: initial
       <PlaceResults
         places={query.data}
         query={query}
-        emptyMessage={origin ? t('contribute.points.empty') : t('contribute.search.noArea')}
+        emptyMessage={t('contribute.points.empty')}
         onSelect={selectPoint}
       />
       {query.data?.length > 0 && (

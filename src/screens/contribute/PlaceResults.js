@@ -5,6 +5,7 @@ import { ErrorState } from '../../components/ErrorState';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SkeletonList } from '../../components/SkeletonList';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { getErrorMessage } from '../../utils/errors';
 import { formatDistance } from '../../utils/format';
 import { getVenueIcon, getVenueTypeLabel } from '../../utils/venueOptions';
@@ -25,14 +26,15 @@ export function PlaceResults({
   onSelect,
 }) {
   const { t } = useTranslation();
+  const origin = useSearchOrigin();
   if (places.length === 0) {
     if (isFetching) return <SkeletonList count={4} />;
     if (error) return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
     return (
       <EmptyState
         icon="map-search-outline"
-        title={t('contribute.search.emptyTitle')}
-        message={emptyMessage}
+        title={origin ? t('contribute.search.emptyTitle') : t('discover.empty.noOriginTitle')}
+        message={origin ? emptyMessage : t('contribute.search.noArea')}
       />
     );
   }

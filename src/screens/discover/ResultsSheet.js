@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useStyles } from '../../theme';
 
@@ -10,6 +11,8 @@ import { ResultsList } from './ResultsList';
 
 const MAP_VIEW_INDEX = 1;
 const LIST_VIEW_INDEX = 2;
+/** The distance from the collapsed position over which the list fades in. */
+const LIST_FADE_DISTANCE = 48;
 
 /** The sheet over the map. Its highest position is the list view. */
 export function ResultsSheet({
@@ -24,11 +27,22 @@ export function ResultsSheet({
 }) {
   const styles = useStyles(createStyles);
   const sheetRef = useRef(null);
-  const { collapsedHeight, mapViewHeight, listViewHeight, sheetHeaderHeight } = layout;
+  const { screenHeight, collapsedHeight, mapViewHeight, listViewHeight, sheetHeaderHeight } =
+    layout;
   const snapPoints = useMemo(
     () => [collapsedHeight, mapViewHeight, listViewHeight],
     [collapsedHeight, mapViewHeight, listViewHeight],
   );
+
+  // Collapsed, the list would show only as clipped text around the tab bar.
+  const listStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      screenHeight - animatedPosition.get(),
+      [collapsedHeight, Math.min(collapsedHeight + LIST_FADE_DISTANCE, mapViewHeight)],
+      [0, 1],
+      'clamp',
+    ),
+  }));
 
   const switchView = useCallback(
     (shouldShowList) => {
@@ -79,19 +93,22 @@ export function ResultsSheet({
         onViewChange={switchView}
         onLayout={layout.onSheetHeaderLayout}
       />
-      <ResultsList
-        origin={origin}
-        filters={filters}
-        results={results}
-        maxHeight={listViewHeight - sheetHeaderHeight}
-        onVenuePress={onVenuePress}
-      />
+      <Animated.View style={[styles.list, listStyle]}>
+        <ResultsList
+          origin={origin}
+          filters={filters}
+          results={results}
+          maxHeight={listViewHeight - sheetHeaderHeight}
+          onVenuePress={onVenuePress}
+        />
+      </Animated.View>
     </BottomSheet>
   );
 }
 
 const createStyles = ({ colors, radius, shadows }) =>
   StyleSheet.create({
+    list: { flex: 1 },
     sheet: {
       borderTopStartRadius: radius.sheet,
       borderTopEndRadius: radius.sheet,

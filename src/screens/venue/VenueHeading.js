@@ -6,6 +6,7 @@ import { Chip } from '../../components/Chip';
 import { IconTile } from '../../components/IconTile';
 import { PageTitle } from '../../components/PageTitle';
 import { OpenStatus } from '../../components/venue/OpenStatus';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { useStyles, useTheme } from '../../theme';
 import { getDistanceMeters } from '../../utils/coordinates';
@@ -22,6 +23,7 @@ export function VenueHeading({ venue }) {
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowLayout();
   const origin = useSearchOrigin();
   const distance = origin && preventWrapping(formatDistance(getDistanceMeters(origin, venue)));
   const links = [
@@ -42,11 +44,13 @@ export function VenueHeading({ venue }) {
               .map((part) => ` · ${isRtl ? isolateDirection(part) : part}`)}
           </AppText>
         </View>
-        <IconTile
-          icon={getVenueIcon(venue)}
-          tone={{ color: colors.green, tint: colors.surface }}
-          size={60}
-        />
+        {!isNarrow && (
+          <IconTile
+            icon={getVenueIcon(venue)}
+            tone={{ color: colors.green, tint: colors.surface }}
+            size={60}
+          />
+        )}
       </View>
       <View style={styles.links}>
         {links.map(({ label, icon, url }) => (
