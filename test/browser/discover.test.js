@@ -80,3 +80,16 @@ test('the last results open offline from a position that has moved', async () =>
   await page.getByText('330 m').waitFor();
   assert.ok(await page.getByText('Outback Grill').isVisible());
 });
+
+test('dragging the sheet to the top opens the list view', async () => {
+  const { page } = await openApp();
+  const title = await page.getByText(/^\d+\+? nearby$/).boundingBox();
+
+  await page.mouse.move(title.x, title.y - 10);
+  await page.mouse.down();
+  await page.mouse.move(title.x, 100, { steps: 8 });
+  await page.mouse.up();
+
+  await page.getByRole('radio', { name: 'List', checked: true }).waitFor();
+  assert.equal(await page.getByRole('button', { name: 'Show my location' }).count(), 0);
+});

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from 'react-native';
 import { emitMapEvent, getMapState, panMap } from '../../../../test/support/FakeWebView';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { waitForCacheWrite } from '../../../../test/support/cache';
-import { pressButton } from '../../../../test/support/interactions';
+import { pressButton, pressRadio } from '../../../../test/support/interactions';
 import { HELSINKI, setDeviceLocation } from '../../../../test/support/location';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -141,11 +141,20 @@ describe('map', () => {
     expect(getMapState().camera).toMatchObject(HELSINKI);
   });
 
+  test("the list view takes the map's controls out of reach", async () => {
+    await renderApp({ server });
+    await screen.findByRole('button', { name: 'Show my location' });
+
+    await pressRadio('List');
+
+    expect(screen.queryByRole('button', { name: 'Show my location' })).toBeNull();
+  });
+
   test('the Android back button returns from the list view', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await renderApp({ server });
-    await userEvent.press(await screen.findByRole('radio', { name: 'List' }));
+    await pressRadio('List');
 
     await act(() => addListener.mock.lastCall[1]());
 
