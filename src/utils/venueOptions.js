@@ -5,7 +5,7 @@ export const MEAL_TYPES = ['breakfast', 'lunch', 'dinner', 'snacks', 'bakery'];
 export const DIETARY_TAGS = ['gluten_free', 'dairy_free', 'vegan', 'nut_aware'];
 
 /** The cuisines that the app offers and translates. A venue may carry any other slug. */
-export const CUISINES = [
+const CUISINES = [
   'american',
   'asian',
   'british',
