@@ -4,7 +4,7 @@ import { requestCode, revokeToken, verifyCode } from '../api/auth';
 import { deleteMe, fetchMe, updateMe } from '../api/me';
 import { eraseAccountData } from '../offline/accountSync';
 import { useServices } from '../services/ServicesContext';
-import { eraseDeviceHistory } from '../stores/deviceStores';
+import { eraseDeviceData, eraseDeviceHistory } from '../stores/deviceStores';
 import { clearSession, getUserId, saveSession, saveUser, useSessionStore } from '../stores/session';
 
 /** @returns {import('../api/me').User | null} */
@@ -53,6 +53,7 @@ export function useSignOut() {
       // If the request fails, the token expires on the server; the device no longer holds it.
       revokeToken(useSessionStore.getState().token).catch(() => {});
       await clearSession(tokenStorage);
+      await eraseDeviceHistory();
     },
   });
 }
@@ -65,7 +66,7 @@ export function useDeleteAccount() {
       await deleteMe({ deleteReports });
       await clearSession(tokenStorage);
       await eraseAccountData(userId);
-      await eraseDeviceHistory();
+      await eraseDeviceData();
     },
   });
 }

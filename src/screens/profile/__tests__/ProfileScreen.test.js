@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { setDeviceLocale } from '../../../../test/support/device';
@@ -63,6 +63,16 @@ test('signing out removes the token', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(await services.tokenStorage.get()).toBeNull();
+});
+
+test('signing out erases the questions drafted for venues', async () => {
+  await openProfile(server.addUser());
+  await act(() => useAssistantStore.getState().updateDraft(null, { customText: 'Any oats?' }));
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  await waitFor(() => expect(useAssistantStore.getState().drafts).toEqual([]));
 });
 
 describe('display name', () => {
