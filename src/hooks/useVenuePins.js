@@ -9,7 +9,7 @@ import { getAttributeParams } from '../utils/filters';
 const PINS_GC_TIME_MS = 60_000;
 
 /**
- * Every match within `bounds`, as `{items, clusters}`, or undefined while there is no response.
+ * The query for every match within `bounds`, whose data is `{items, clusters}`.
  *
  * @param {import('../map/protocol').Bounds | undefined} bounds
  * @param {import('../utils/filters').Filters} filters
@@ -18,7 +18,7 @@ export function useVenuePins(bounds, filters) {
   const attributeParams = getAttributeParams(filters);
   const filterKey = [...queryKeys.venuePins, attributeParams];
   const snappedBounds = bounds && snapBounds(bounds);
-  const { data } = useQuery({
+  return useQuery({
     queryKey: [...filterKey, snappedBounds],
     queryFn: ({ signal }) => fetchPins({ ...snappedBounds, ...attributeParams }, signal),
     enabled: Boolean(bounds),
@@ -29,5 +29,4 @@ export function useVenuePins(bounds, filters) {
         ? previousData
         : undefined,
   });
-  return data;
 }

@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Chip } from '../../components/Chip';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVenuePins } from '../../hooks/useVenuePins';
 import { VenueMap } from '../../map/VenueMap';
 import { toPin } from '../../map/pins';
 import { useLocationStore } from '../../stores/location';
+import { useStyles } from '../../theme';
 import { getDistanceMeters } from '../../utils/coordinates';
 
 import { MapControls } from './MapControls';
@@ -18,6 +20,7 @@ const MIN_NEW_AREA_DISTANCE_METERS = 100;
 /** The viewport is state of this component alone, so that a pan does not re-render the list. */
 export function DiscoverMap({ origin, filters, results, insets, footerStyle, onVenuePress }) {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const userPosition = useLocationStore((state) => state.position);
   const selectPlace = useLocationStore((state) => state.selectPlace);
   const [viewport, setViewport] = useState(null);
@@ -29,7 +32,9 @@ export function DiscoverMap({ origin, filters, results, insets, footerStyle, onV
     { origin, radius: filters.radius, venues: results.venues, mapHeight },
     hasUserMoved,
   );
-  const pinResults = useVenuePins(viewport?.bounds, filters);
+  const { data: pinResults, isError, refetch } = useVenuePins(viewport?.bounds, filters);
+  // Offline, the sheet already says that the results are the saved ones.
+  const hasPinsError = useIsOnline() && isError;
   const listedPins = useMemo(() => results.venues?.map(toPin) ?? [], [results.venues]);
 
   const isNewArea =
@@ -58,26 +63,36 @@ export function DiscoverMap({ origin, filters, results, insets, footerStyle, onV
       onPinPress={handlePinPress}
       onPress={() => setSelectedId(null)}
     >
-      {isNewArea && (
-        <View style={[styles.searchArea, { top: insets.top }]}>
+      <View style={[styles.actions, { top: insets.top }]}>
+        {isNewArea && (
           <Chip
             raised
             icon="refresh"
             label={t('discover.map.searchArea')}
             onPress={() => selectPlace(viewport.center)}
           />
-        </View>
-      )}
+        )}
+        {hasPinsError && (
+          <Chip
+            raised
+            icon="alert-circle-outline"
+            label={t('discover.map.retryPins')}
+            onPress={() => refetch()}
+          />
+        )}
+      </View>
     </VenueMap>
   );
 }
 
-const styles = StyleSheet.create({
-  searchArea: {
-    position: 'absolute',
-    start: 0,
-    end: 0,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-});
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    actions: {
+      position: 'absolute',
+      start: 0,
+      end: 0,
+      alignItems: 'center',
+      gap: spacing.sm,
+      pointerEvents: 'box-none',
+    },
+  });

@@ -118,6 +118,20 @@ describe('map', () => {
     expect(getMapState().camera).toEqual(camera);
   });
 
+  test('pins that failed to load after a pan can be loaded again', async () => {
+    server.addVenue({ name: 'Trattoria', ...ROME });
+    await renderApp({ server });
+    await screen.findByText('No venues here yet');
+    server.setReachable(false);
+    await panMap(ROME);
+    const retryButton = await screen.findByRole('button', { name: 'Pins didn’t load. Retry' });
+    server.setReachable(true);
+
+    await userEvent.press(retryButton);
+
+    await waitFor(() => expect(getMapState().pins).toMatchObject([{ name: 'Trattoria' }]));
+  });
+
   test('recentring returns from a searched area to the device', async () => {
     await renderApp({ server });
     await panMap(ROME);
