@@ -82,11 +82,13 @@ for (const messageTarget of ['window', 'document']) {
   });
 }
 
-test('reports missing street detail outside the bundled extract', async () => {
-  const { streetDetail } = await openMapPage({ camera: { lat: 51.9, lng: -8.47, zoom: 15 } });
+for (const zoom of [10, 15]) {
+  test(`reports missing street detail outside the bundled extract at zoom ${zoom}`, async () => {
+    const { streetDetail } = await openMapPage({ camera: { lat: 51.9, lng: -8.47, zoom } });
 
-  assert.equal(streetDetail.isMissing, true);
-});
+    assert.equal(streetDetail.isMissing, true);
+  });
+}
 
 test('a tap on pins at one position reports all of them', async () => {
   const { page } = await openMapPage({ pins: [buildPin({ id: 'a' }), buildPin({ id: 'b' })] });

@@ -1,6 +1,8 @@
 import { MAJOR_ROAD_LAYER, STREET_MIN_ZOOM, STREET_SOURCE } from './baseLayers';
 
-/** From this zoom on, a diner expects streets. */
+/** From this zoom on, the world outline alone looks like a map that failed to load. */
+const MAIN_ROAD_ZOOM = 9;
+/** From this zoom on, a diner expects every street. */
 const DETAIL_ZOOM = 12;
 const UNLIMITED_ZOOM = 24;
 const EDGE_RATIO = 0.1;
@@ -36,14 +38,14 @@ function doStreetsFillView(map) {
  * @returns {StreetCoverage}
  */
 export function measureStreetCoverage(map, previous) {
+  const streets = map.querySourceFeatures(STREET_SOURCE, { sourceLayer: 'transportation' });
+  const isMissing = map.getZoom() >= MAIN_ROAD_ZOOM && streets.length === 0;
   if (map.getZoom() < DETAIL_ZOOM) {
     const worldMaxZoom = doStreetsFillView(map)
       ? STREET_MIN_ZOOM
       : Math.max(previous.worldMaxZoom, DETAIL_ZOOM);
-    return { isMissing: false, worldMaxZoom };
+    return { isMissing, worldMaxZoom };
   }
-  const streets = map.querySourceFeatures(STREET_SOURCE, { sourceLayer: 'transportation' });
-  return streets.length === 0
-    ? { isMissing: true, worldMaxZoom: UNLIMITED_ZOOM }
-    : { isMissing: false, worldMaxZoom: Math.min(previous.worldMaxZoom, DETAIL_ZOOM) };
+  const worldMaxZoom = isMissing ? UNLIMITED_ZOOM : Math.min(previous.worldMaxZoom, DETAIL_ZOOM);
+  return { isMissing, worldMaxZoom };
 }
