@@ -5,6 +5,8 @@ import { useTheme } from '../theme';
 import { getTypography } from '../theme/typography';
 
 const MAX_FONT_SCALE = 2;
+// At twice its size, a title's longer words are wider than a phone.
+const MAX_TITLE_FONT_SCALE = 1.5;
 
 /**
  * @param {object} props Also takes the props of Text.
@@ -18,6 +20,7 @@ export function AppText({
   color = 'text',
   align = 'start',
   language,
+  maxFontSizeMultiplier = variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE,
   style,
   ...textProps
 }) {
@@ -27,7 +30,7 @@ export function AppText({
   const direction = isRtl ? 'rtl' : 'ltr';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       lang={language}
       accessibilityLanguage={language}
       style={[

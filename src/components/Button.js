@@ -20,6 +20,7 @@ const CONTENT_COLORS = {
  * @param {'primary' | 'secondary' | 'outline' | 'danger' | 'text'} [props.variant]
  * @param {'large' | 'small'} [props.size] A small button is a capsule.
  * @param {string} [props.icon]
+ * @param {number} [props.maxFontScale] Limits the label's scale.
  * @param {boolean} [props.loading] Shows a spinner and ignores presses.
  */
 export function Button({
@@ -27,6 +28,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
+  maxFontScale,
   loading = false,
   disabled = false,
   style,
@@ -50,6 +52,7 @@ export function Button({
         variant={isSmall ? 'chip' : 'cardTitle'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

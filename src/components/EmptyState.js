@@ -46,5 +46,10 @@ const createStyles = ({ radius, sizes, spacing }) =>
     },
     icon: { marginBottom: spacing.sm },
     message: { maxWidth: sizes.dialog },
-    action: { marginTop: spacing.sm, paddingHorizontal: spacing.lg, borderRadius: radius.capsule },
+    action: {
+      minWidth: sizes.dialog / 2,
+      marginTop: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radius.capsule,
+    },
   });

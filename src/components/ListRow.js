@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useStyles } from '../theme';
 
 import { AppText } from './AppText';
@@ -47,6 +48,17 @@ export function ListRow({
 }) {
   const styles = useStyles(createStyles);
   const isPressable = Boolean(pressableProps.onPress);
+  const isNarrow = useIsNarrowLayout();
+  const valueText = value ? (
+    <AppText
+      variant="small"
+      color="textMuted"
+      align={isNarrow ? 'start' : 'end'}
+      style={!isNarrow && styles.value}
+    >
+      {value}
+    </AppText>
+  ) : null;
   const content = (
     <>
       {icon && <IconTile round icon={icon} tone={tone} size={36} />}
@@ -59,12 +71,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isNarrow && valueText}
       </View>
-      {value ? (
-        <AppText variant="small" color="textMuted" align="end" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
+      {!isNarrow && valueText}
       {isPressable && trailing === undefined && <RowIndicator role={role} checked={checked} />}
       {trailing}
     </>

@@ -1,15 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useStyles } from '../theme';
 
 import { AppText } from './AppText';
 
+// With less room than this at the default text size, the action moves below the text.
+const MIN_TEXT_WIDTH = 120;
+
 /** @param {{title: string, overline?: string, subtitle?: string, action?: import('react').ReactNode}} props */
 export function PageTitle({ title, overline, subtitle, action, style }) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         {overline ? (
           <AppText variant="overline" color="brown">
             {overline}
@@ -27,6 +31,6 @@ export function PageTitle({ title, overline, subtitle, action, style }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-    text: { flex: 1, gap: 2 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.ms },
+    text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   });

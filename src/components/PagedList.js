@@ -37,8 +37,16 @@ export function PagedList({ query, header, emptyState, renderItem, ...listProps 
   };
 
   const renderPlaceholder = () => {
-    if (error) return <ErrorState message={getErrorMessage(error, t)} onRetry={query.refetch} />;
-    return data ? emptyState : <SkeletonList />;
+    if (!error && !data) return <SkeletonList />;
+    return (
+      <View style={styles.placeholder}>
+        {error ? (
+          <ErrorState message={getErrorMessage(error, t)} onRetry={query.refetch} />
+        ) : (
+          emptyState
+        )}
+      </View>
+    );
   };
 
   const renderFooter = () => {
@@ -76,5 +84,6 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
     header: { gap: spacing.ms, paddingBottom: spacing.ms },
+    placeholder: { paddingTop: 3 * spacing.xl },
     item: { paddingBottom: spacing.ms },
   });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../theme';
+import { MAX_PINNED_FONT_SCALE } from '../theme/typography';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -28,7 +29,13 @@ export function ScreenHeader({ title, leading = 'back', onBack, actions }) {
       />
       <View style={styles.title}>
         {title ? (
-          <AppText role="heading" variant="cardTitle" align="center" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="cardTitle"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {title}
           </AppText>
         ) : null}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useStyles } from '../theme';
 
 import { AppText } from './AppText';
@@ -14,11 +15,27 @@ const TRACK_PADDING = 3;
  * @param {{value: unknown, label: string, icon?: string, accessibilityLabel?: string}[]} props.options
  * @param {boolean} [props.showCheck] Marks the selected option with a check mark.
  * @param {boolean} [props.compact] Sizes the segments by their content.
+ * @param {boolean} [props.hideOptionLabels] Shows only the options' icons.
  */
-export function SegmentedControl({ label, options, value, onChange, showCheck, compact, style }) {
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  showCheck,
+  compact,
+  hideOptionLabels,
+  style,
+}) {
   const styles = useStyles(createStyles);
+  // Equal segments would break long labels inside a word. A check mark would make them shift.
+  const isWrapping = useIsNarrowLayout() && !compact && !showCheck;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapping && styles.wrappingTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'green' : 'textMuted';
@@ -34,13 +51,16 @@ export function SegmentedControl({ label, options, value, onChange, showCheck, c
             style={[
               styles.segment,
               compact ? styles.compact : styles.stretched,
+              isWrapping && styles.wrappingSegment,
               isSelected && styles.selected,
             ]}
           >
-            {icon && <Icon name={icon} size={16} color={color} />}
-            <AppText variant="chip" color={color} align="center" style={styles.label}>
-              {option.label}
-            </AppText>
+            {icon && <Icon name={icon} size={hideOptionLabels ? 20 : 16} color={color} />}
+            {!hideOptionLabels && (
+              <AppText variant="chip" color={color} align="center" style={styles.label}>
+                {option.label}
+              </AppText>
+            )}
           </Touchable>
         );
       })}
@@ -65,8 +85,10 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
       paddingVertical: spacing.xs,
       borderRadius: radius.tile,
     },
-    stretched: { flex: 1, paddingHorizontal: spacing.xs },
+    stretched: { flexGrow: 1, flexShrink: 1, flexBasis: 0, paddingHorizontal: spacing.xs },
     compact: { paddingHorizontal: spacing.ms },
+    wrappingTrack: { flexWrap: 'wrap' },
+    wrappingSegment: { flexBasis: 'auto' },
     selected: { backgroundColor: colors.surface, ...shadows.raised },
     label: { flexShrink: 1 },
   });

@@ -42,7 +42,7 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToa
 export function ToastHost() {
   const { sizes, spacing } = useTheme();
   // Below the screen's header, so that the back button stays reachable.
-  const topOffset = useSafeAreaInsets().top + sizes.touchTarget + spacing.md;
+  const topOffset = useSafeAreaInsets().top + sizes.touchTarget + spacing.md + spacing.xs;
   return <Toast config={TOAST_CONFIG} topOffset={topOffset} />;
 }
 

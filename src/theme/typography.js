@@ -23,6 +23,9 @@ const TYPE_SCALE = {
   },
 };
 
+/** The limit of text that does not scroll, which at a larger scale would cover a small screen. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
+
 // Plus Jakarta Sans has no glyphs for the scripts of these languages.
 const SYSTEM_FONT_LANGUAGES = ['ar', 'el', 'ja', 'zh'];
 const SYSTEM_FONT_LINE_HEIGHT_RATIO = 1.5;

@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../theme';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-
-// It is pinned, so at a larger scale it would cover most of a small screen.
-const MAX_FONT_SCALE = 1.5;
 
 export function Disclaimer() {
   const { t } = useTranslation();
@@ -17,7 +15,7 @@ export function Disclaimer() {
       <AppText
         variant="caption"
         color="textMuted"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.text}
       >
         {t('guidance.disclaimer')}

@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../components/IconTile';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStyles } from '../../theme';
 
 export function DiningCardSection({ icon, tone, children }) {
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.section}>
-      <IconTile icon={icon} tone={tone} size={40} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} size={40} />}
       <View style={styles.content}>{children}</View>
     </View>
   );

@@ -122,7 +122,7 @@ export function FiltersScreen({ navigation }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     hint: { marginTop: -spacing.xs, marginHorizontal: spacing.xs },
-    actions: { flexDirection: 'row', gap: spacing.ms },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
     reset: { flexGrow: 1, flexShrink: 1 },
     apply: { flexGrow: 3, flexShrink: 1 },
   });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useStyles } from '../../theme';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/typography';
 import { showToast } from '../../utils/toast';
 
 import { useDeviceOrigin } from './useDeviceOrigin';
@@ -34,6 +35,7 @@ export function MapControls({ onRecenter }) {
       <Button
         icon="silverware-fork-knife"
         label={t('discover.suggestions.title')}
+        maxFontScale={MAX_PINNED_FONT_SCALE}
         style={styles.suggestions}
         onPress={() => navigation.navigate('Suggestions')}
       />

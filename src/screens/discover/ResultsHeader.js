@@ -6,7 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStyles } from '../../theme';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/typography';
 
 import { describeOrigin } from './describeOrigin';
 
@@ -21,6 +23,7 @@ export function ResultsHeader({ origin, radius, results, isListView, onViewChang
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.header} onLayout={onLayout}>
       <View style={styles.handle} />
@@ -30,11 +33,21 @@ export function ResultsHeader({ origin, radius, results, isListView, onViewChang
           style={styles.text}
           onPress={() => navigation.navigate('PlacePicker')}
         >
-          <AppText variant="section" numberOfLines={1}>
+          <AppText
+            variant="section"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {getTitle(results, t)}
           </AppText>
           <View style={styles.origin}>
-            <AppText variant="captionStrong" color="brown" numberOfLines={2} style={styles.label}>
+            <AppText
+              variant="captionStrong"
+              color="brown"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={styles.label}
+            >
               {origin ? describeOrigin(origin, radius, t) : t('discover.origin.none')}
             </AppText>
             <Icon name="chevron-down" size={16} color="brown" />
@@ -42,6 +55,7 @@ export function ResultsHeader({ origin, radius, results, isListView, onViewChang
         </Touchable>
         <SegmentedControl
           compact
+          hideOptionLabels={isNarrow}
           label={t('discover.list.view')}
           options={[
             { value: false, icon: 'map-outline', label: t('discover.list.mapView') },

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStyles } from '../../theme';
 
 /**
@@ -13,10 +14,11 @@ import { useStyles } from '../../theme';
  */
 export function SheetMessage({ icon, tone, title, message, actions }) {
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
+        {!isNarrow && <IconTile icon={icon} tone={tone} />}
         <View style={styles.text}>
           <AppText role="heading" variant="cardTitle">
             {title}

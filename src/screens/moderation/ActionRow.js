@@ -16,4 +16,7 @@ export function ActionRow({ actions }) {
 }
 
 const createStyles = ({ spacing }) =>
-  StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.sm }, action: { flex: 1 } });
+  StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    action: { flexGrow: 1, minWidth: '40%' },
+  });

@@ -10,8 +10,11 @@ import { Touchable } from '../../components/Touchable';
 import { GuidanceIcon } from '../../components/venue/GuidanceIcon';
 import { IconLabel } from '../../components/venue/IconLabel';
 import { useIsListDeferred } from '../../hooks/lists';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStyles, useTheme } from '../../theme';
 import { getListIcon, getListName } from '../../utils/lists';
+
+const NARROW_TILE_SIZE = 32;
 
 function listMoves(index, listCount, t) {
   return [
@@ -43,6 +46,7 @@ export function ListCard({ list, index, listCount, venuesById, onMove, onPress }
   const { t } = useTranslation();
   const { guidance } = useTheme();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowLayout();
   const savedVenues = list.venueIds.flatMap((venueId) => venuesById.get(venueId) ?? []);
   const levels = Object.keys(guidance).filter((level) =>
     savedVenues.some(({ venue }) => venue.guidance === level),
@@ -63,7 +67,11 @@ export function ListCard({ list, index, listCount, venuesById, onMove, onPress }
         onPress={onPress}
         style={styles.content}
       >
-        <IconTile icon={getListIcon(list)} tone="brown" />
+        <IconTile
+          icon={getListIcon(list)}
+          tone="brown"
+          size={isNarrow ? NARROW_TILE_SIZE : undefined}
+        />
         <View style={styles.text}>
           <AppText variant="cardTitle" numberOfLines={2}>
             {name}

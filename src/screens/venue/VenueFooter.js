@@ -7,6 +7,7 @@ import { Disclaimer } from '../../components/venue/Disclaimer';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useStyles } from '../../theme';
+import { MAX_PINNED_FONT_SCALE } from '../../theme/typography';
 
 /** The pinned disclaimer, with the main actions once a venue that still trades has loaded. */
 export function VenueFooter({ venue }) {
@@ -28,12 +29,14 @@ export function VenueFooter({ venue }) {
             variant="secondary"
             icon={hasIcons ? 'message-question-outline' : undefined}
             label={t('venue.ask')}
+            maxFontScale={MAX_PINNED_FONT_SCALE}
             onPress={() => navigation.navigate('AskVenue', { venueId: venue.id })}
             style={styles.action}
           />
           <Button
             icon={hasIcons ? 'plus' : undefined}
             label={t('venue.addExperience')}
+            maxFontScale={MAX_PINNED_FONT_SCALE}
             onPress={() => requireSignIn(openForm)}
             style={styles.action}
           />

@@ -54,7 +54,12 @@ export function VenueHeading({ venue }) {
       </View>
       <View style={styles.links}>
         {links.map(({ label, icon, url }) => (
-          <Chip key={icon} label={label} icon={icon} onPress={() => openExternalUrl(url)} />
+          <Chip
+            key={icon}
+            label={label}
+            icon={isNarrow ? undefined : icon}
+            onPress={() => openExternalUrl(url)}
+          />
         ))}
       </View>
     </>
