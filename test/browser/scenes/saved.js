@@ -4,6 +4,7 @@ const { getListCard, openSavedTab, storeLists, waitForStoredVenue } = require('.
 const { waitForMap } = require('../support/map');
 
 const TRIP_NAME = 'Helsinki in May';
+const FREE_LIST_NAMES = ['Places to try', 'Near the office', 'Bakeries', 'Brunch', 'Rome'];
 const LONG_LIST_NAME = 'Birthday dinners with the entire family';
 const LONG_VENUE_NAME = 'Grandmother Aurora’s Buckwheat Blini and Cloudberry Tea Room';
 
@@ -73,6 +74,30 @@ async function openListWithFault(openApp, injectFault) {
   await getListCard(page, TRIP_NAME).click();
 }
 
+/** Creates a list that the server refuses, because another device has reached the free limit. */
+async function openTabWithDeferredList(openApp) {
+  const account = await createAccount();
+  const app = await openTab(openApp, { account });
+  const { page, t } = app;
+  await pressButton(page, t('saved.empty.action'));
+  await storeLists(account, { lists: FREE_LIST_NAMES.map((name) => ({ name })) });
+  await page.getByRole('textbox').fill(TRIP_NAME);
+  await pressButton(page, t('saved.editor.create'));
+  await page.getByText(t('saved.onlyOnThisPhone')).scrollIntoViewIfNeeded();
+  return app;
+}
+
+function rejectCacheWrites(page) {
+  return page.addInitScript(() => {
+    const { prototype } = globalThis.Storage;
+    const { setItem } = prototype;
+    prototype.setItem = function (key, value) {
+      if (key.includes(':cache:')) throw new Error('Storage quota exceeded');
+      setItem.call(this, key, value);
+    };
+  });
+}
+
 module.exports = [
   { name: 'lists', isMain: true, show: openFilledTab },
   {
@@ -85,6 +110,17 @@ module.exports = [
       await page.getByRole('heading', { name: t('saved.title') }).scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'storage-full',
+    async show(openApp) {
+      const { account } = await createAccountWithLists({ isSupporter: true });
+      const { page, t } = await openTab(openApp, { account, beforeLoad: rejectCacheWrites });
+      await page.getByRole('switch').click();
+      await page.getByText(t('saved.storageFull.message')).waitFor();
+      await page.mouse.wheel(0, 1000);
+    },
+  },
+  { name: 'only-on-this-phone', show: openTabWithDeferredList },
   { name: 'signed-out', show: (openApp) => openTab(openApp, { account: undefined }) },
   { name: 'empty', show: openTab },
   {
@@ -131,6 +167,24 @@ module.exports = [
     async show(openApp) {
       const { page, t } = await openTab(openApp);
       await getListCard(page, t('saved.favourites')).click();
+    },
+  },
+  {
+    name: 'list-only-on-this-phone',
+    async show(openApp) {
+      const { page } = await openTabWithDeferredList(openApp);
+      await getListCard(page, TRIP_NAME).click();
+    },
+  },
+  {
+    name: 'list-deleted-elsewhere',
+    async show(openApp) {
+      const { account } = await createAccountWithLists();
+      const { page, t } = await openTab(openApp, { account });
+      await getListCard(page, TRIP_NAME).waitFor();
+      await storeLists(account, {});
+      await getListCard(page, TRIP_NAME).click();
+      await page.getByText(t('saved.list.goneTitle')).waitFor();
     },
   },
   { name: 'list-loading', show: (openApp) => openListWithFault(openApp, stallRequests) },
