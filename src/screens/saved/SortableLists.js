@@ -61,6 +61,8 @@ export function SortableLists({ lists, venuesById, scrollRef }) {
       scrollableRef={scrollRef}
       overDrag="vertical"
       dragActivationDelay={0}
+      // By default, a finger that moves 5 points before the first frame cancels the drag.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={isMotionReduced ? 1 : ACTIVE_ITEM_SCALE}
       inactiveItemOpacity={1}
