@@ -185,4 +185,13 @@ module.exports = [
     show: (openApp) =>
       openSuggestions(openApp, { beforeLoad: (page) => failRequests(page, /suggestions/) }),
   },
+  {
+    name: 'pins-error',
+    async show(openApp) {
+      const { page, t } = await openApp({
+        beforeLoad: (page) => failRequests(page, /^\/venues\/pins$/),
+      });
+      await page.getByRole('button', { name: t('discover.map.retryPins') }).waitFor();
+    },
+  },
 ];
