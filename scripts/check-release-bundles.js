@@ -1,4 +1,4 @@
-/** Exports the iOS and Android release bundles, and fails if they hold development code. */
+/** Exports the iOS and Android release bundles, and fails on development code or excess size. */
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -6,6 +6,7 @@ const { ROOT_DIRECTORY, exitWithMessage, runExpo } = require('./processes');
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/release');
 const PLATFORMS = ['ios', 'android'];
+const MAX_MEGABYTES = 4.5;
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test)\/|\/__tests__\/|\/react-native-web\//;
 
 function checkBundle(platform) {
@@ -20,6 +21,9 @@ function checkBundle(platform) {
     exitWithMessage(`The ${platform} bundle contains ${forbiddenSources.join(', ')}.`);
   }
   const megabytes = fs.statSync(mapPath.replace(/\.map$/, '')).size / 1e6;
+  if (megabytes > MAX_MEGABYTES) {
+    exitWithMessage(`The ${platform} bundle is ${megabytes} MB; the limit is ${MAX_MEGABYTES} MB.`);
+  }
   console.log(`${platform}: ${megabytes.toFixed(2)} MB, with no development code`);
 }
 
