@@ -50,6 +50,9 @@ class Report(Model):
     user_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id"))
     # Replaces `user_id` when the account is deleted: random, and one per author and venue.
     contributor_key: Mapped[uuid.UUID | None]
+    # Set by a venue merge to the venue that the key was made for. Keys of different scopes can
+    # belong to one person.
+    contributor_key_scope: Mapped[uuid.UUID | None]
     client_key: Mapped[uuid.UUID | None]
 
     visit_date: Mapped[date]

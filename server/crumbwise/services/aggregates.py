@@ -11,7 +11,7 @@ from crumbwise.extensions import db
 from crumbwise.models.enums import Answer, ReportStatus
 from crumbwise.models.report import QUESTION_NAMES, Report
 from crumbwise.models.venue import Venue
-from crumbwise.services.guidance import Assessment, ReportFacts, assess_reports
+from crumbwise.services.guidance import Assessment, ReportFacts, assess_reports, count_contributors
 from crumbwise.services.live_updates import publish_venue_change
 from crumbwise.services.report_ages import find_next_expiry, get_counted_cutoff
 from crumbwise.services.venue_lookup import lock_venue
@@ -81,7 +81,7 @@ def store_assessment(venue: Venue, assessment: Assessment) -> None:
     venue.cautions = [dict(caution) for caution in assessment.cautions]
     venue.statistics = statistics
     venue.report_count = len(reports)
-    venue.contributor_count = len({report.contributor for report in reports})
+    venue.contributor_count = count_contributors(reports)
     venue.last_report_at = max((report.created_at for report in reports), default=None)
     venue.reported_meal_types = sorted(map(str, {report.meal_type for report in reports}))
     venue.dedicated_gf_claim_count = tallies["fully_gf_venue"][Answer.YES]

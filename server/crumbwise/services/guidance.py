@@ -1,5 +1,6 @@
 """The guidance rule, as a pure function of a venue's visible reports and the date."""
 
+from collections import Counter
 from collections.abc import Hashable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -43,6 +44,8 @@ class ReportFacts(NamedTuple):
     fully_gf_venue: Answer
     staff_knowledge: int | None
     reaction: Reaction | None
+    # Two contributors with different scopes, neither of them None, can be one person.
+    contributor_key_scope: Hashable = None
 
 
 class Caution(TypedDict):
@@ -95,6 +98,14 @@ def assess_reports(visible_reports: Iterable[ReportFacts], today: date) -> Asses
     )
 
 
+def count_contributors(reports: Iterable[ReportFacts]) -> int:
+    """Return the smallest number of people who can have written `reports`."""
+    scopes = {report.contributor: report.contributor_key_scope for report in reports}
+    counts_by_scope = Counter(scopes.values())
+    unscoped_count = counts_by_scope.pop(None, 0)
+    return unscoped_count + max(counts_by_scope.values(), default=0)
+
+
 def _compute_explanation(reports: Sequence[ReportFacts], recent_cutoff: date) -> Explanation:
     scored_reports = [report for report in reports if _is_scored(report)]
     weighted_share = _compute_weighted_share(scored_reports, recent_cutoff)
@@ -105,8 +116,8 @@ def _compute_explanation(reports: Sequence[ReportFacts], recent_cutoff: date) ->
         scored_report_count=len(scored_reports),
         recent_report_count=sum(report.visit_date >= recent_cutoff for report in reports),
         reaction_count=reaction_count,
-        dedicated_contributor_count=len(
-            {report.contributor for report in reports if report.fully_gf_venue == Answer.YES}
+        dedicated_contributor_count=count_contributors(
+            report for report in reports if report.fully_gf_venue == Answer.YES
         ),
     )
 
@@ -167,13 +178,19 @@ def _find_answer_caution(
     reports: Sequence[ReportFacts], question_name: str, kind: CautionKind
 ) -> Caution | None:
     """Compare each contributor's latest yes or no. `reports` is sorted oldest first."""
-    latest_answers = {
-        report.contributor: answer
+    latest_reports = {
+        report.contributor: report
         for report in reports
-        if (answer := getattr(report, question_name)) != Answer.UNSURE
-    }
-    no_count = list(latest_answers.values()).count(Answer.NO)
-    yes_count = len(latest_answers) - no_count
+        if getattr(report, question_name) != Answer.UNSURE
+    }.values()
+    scopes = {report.contributor_key_scope for report in latest_reports} - {None}
+    no_count = sum(getattr(report, question_name) == Answer.NO for report in latest_reports)
+    # With several scopes, the author of a scoped yes can have repeated or withdrawn it in another.
+    yes_count = sum(
+        getattr(report, question_name) == Answer.YES
+        for report in latest_reports
+        if report.contributor_key_scope is None or len(scopes) == 1
+    )
     if no_count == 0 or no_count < yes_count:
         return None
     return {"kind": kind, "yesCount": yes_count, "noCount": no_count}

@@ -1,13 +1,9 @@
 """Merges a duplicate venue into the venue that survives."""
 
-import uuid
-from collections.abc import Sequence
-
 from sqlalchemy import func, select, update
 
 from crumbwise.clock import get_now
 from crumbwise.extensions import db
-from crumbwise.models.enums import Answer
 from crumbwise.models.report import Report
 from crumbwise.models.venue import Venue
 from crumbwise.services.aggregates import recompute_aggregates
@@ -19,7 +15,7 @@ def merge_venues(duplicate: Venue, survivor: Venue) -> None:
     Saved lists keep the duplicate's id, which `get_lists` resolves when it reads them.
     """
     _supersede_older_reports(duplicate, survivor)
-    _combine_deleted_claimants(duplicate, survivor)
+    _scope_contributor_keys(duplicate, survivor)
     db.session.execute(
         update(Report).where(Report.venue_id == duplicate.id).values(venue_id=survivor.id)
     )
@@ -53,29 +49,14 @@ def _supersede_older_reports(duplicate: Venue, survivor: Venue) -> None:
     db.session.execute(update(Report).where(Report.id.in_(older_ids)).values(is_superseded=True))
 
 
-def _combine_deleted_claimants(duplicate: Venue, survivor: Venue) -> None:
-    """Count the deleted accounts that called both venues fully gluten-free as one contributor.
-
-    A deleted account has a different key at each venue, so they can be one person, whose claim
-    alone must not make the survivor dedicated.
-    """
-    duplicate_keys, survivor_keys = _list_claimant_keys(duplicate), _list_claimant_keys(survivor)
-    if duplicate_keys and survivor_keys:
-        db.session.execute(
-            update(Report)
-            .where(
-                Report.venue_id.in_([duplicate.id, survivor.id]),
-                Report.contributor_key.in_([*duplicate_keys, *survivor_keys]),
-            )
-            .values(contributor_key=uuid.uuid4())
-        )
-
-
-def _list_claimant_keys(venue: Venue) -> Sequence[uuid.UUID | None]:
-    return db.session.scalars(
-        select(Report.contributor_key).where(
-            Report.venue_id == venue.id,
+def _scope_contributor_keys(duplicate: Venue, survivor: Venue) -> None:
+    """Record each key's venue, because one deleted account has a different key at each."""
+    db.session.execute(
+        update(Report)
+        .where(
+            Report.venue_id.in_([duplicate.id, survivor.id]),
             Report.contributor_key.is_not(None),
-            Report.fully_gf_venue == Answer.YES,
+            Report.contributor_key_scope.is_(None),
         )
-    ).all()
+        .values(contributor_key_scope=Report.venue_id)
+    )

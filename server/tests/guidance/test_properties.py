@@ -1,4 +1,5 @@
 from datetime import UTC, date, timedelta
+from itertools import cycle
 
 from hypothesis import given, settings
 from hypothesis import strategies as st
@@ -17,6 +18,7 @@ reports_strategy = st.lists(
     st.builds(
         ReportFacts,
         contributor=st.sampled_from("abcd"),
+        contributor_key_scope=st.none(),
         visit_date=st.dates(date(2024, 10, 1), TODAY),
         created_at=st.datetimes(timezones=st.just(UTC)),
         meal_type=st.sampled_from(MealType),
@@ -28,6 +30,9 @@ reports_strategy = st.lists(
     max_size=8,
     unique_by=lambda report: (report.contributor, report.visit_date),
 )
+scopes_strategy = st.lists(
+    st.sampled_from("xyz"), min_size=2, max_size=8
+)
 
 
 def get_outcome(reports):
@@ -37,6 +42,20 @@ def get_outcome(reports):
 
 def change_first(reports, **values):
     return [reports[0]._replace(**values), *reports[1:]]
+
+
+def split_deleted_accounts(reports, scopes):
+    """Give contributors "a" and "b" one key for each scope, as deletion and a merge do."""
+    return [
+        report._replace(contributor=(report.contributor, scope), contributor_key_scope=scope)
+        if report.contributor in "ab"
+        else report
+        for report, scope in zip(reports, cycle(scopes))
+    ]
+
+
+def list_caution_kinds(reports):
+    return {caution["kind"] for caution in assess_reports(reports, TODAY).cautions}
 
 
 def is_no_better(guidance, other_guidance):
@@ -82,6 +101,23 @@ def test_one_contributor_cannot_make_a_venue_dedicated(reports):
     claims = [report._replace(contributor="a", fully_gf_venue=Answer.YES) for report in reports]
 
     assert assess_reports(claims, TODAY).guidance is not Guidance.DEDICATED
+
+
+@repeatable
+@given(reports_strategy, scopes_strategy)
+def test_split_accounts_never_add_a_claimant(reports, scopes):
+    def count_claimants(facts):
+        return assess_reports(facts, TODAY).explanation.dedicated_contributor_count
+
+    assert count_claimants(split_deleted_accounts(reports, scopes)) <= count_claimants(reports)
+
+
+@repeatable
+@given(reports_strategy, scopes_strategy)
+def test_split_accounts_never_hide_a_caution(reports, scopes):
+    split_reports = split_deleted_accounts(reports, scopes)
+
+    assert list_caution_kinds(split_reports) >= list_caution_kinds(reports)
 
 
 @repeatable

@@ -8,6 +8,8 @@ from tests.factories import create_auth_headers, create_user
 from tests.lists.builders import build_list
 from tests.venue_factories import HELSINKI, create_report, create_venue
 
+CLAIM = {"fully_gf_venue": "yes"}
+
 
 @pytest.fixture
 def duplicate(app):
@@ -22,6 +24,23 @@ def propose_merge(propose_correction):
 @pytest.fixture
 def merge_venues(propose_merge, resolve_correction):
     return lambda source, target: resolve_correction(propose_merge(source, target))
+
+
+@pytest.fixture
+def report_and_delete_account(client):
+    """Report each `(venue, answers)` as one new diner, who then deletes the account."""
+
+    def create_anonymized_reports(*visits):
+        former_user = create_user()
+        for venue, answers in visits:
+            create_report(venue, former_user, **answers)
+        client.delete("/me", headers=create_auth_headers(former_user))
+
+    return create_anonymized_reports
+
+
+def list_caution_kinds(venue):
+    return [caution["kind"] for caution in venue.cautions]
 
 
 def test_the_survivor_counts_both_venues_reports(duplicate, merge_venues, venue):
@@ -83,39 +102,70 @@ def test_one_authors_reports_for_different_dates_both_count(author, duplicate, m
 
 
 def test_a_deleted_account_alone_cannot_make_the_survivor_dedicated(
-    client, duplicate, merge_venues, venue
+    duplicate, merge_venues, report_and_delete_account, venue
 ):
-    former_user = create_user()
-    create_report(venue, former_user, fully_gf_venue="yes")
-    create_report(duplicate, former_user, fully_gf_venue="yes")
-    client.delete("/me", headers=create_auth_headers(former_user))
+    report_and_delete_account((venue, CLAIM), (duplicate, CLAIM))
 
     merge_venues(duplicate, venue)
 
     assert (venue.report_count, venue.contributor_count, venue.guidance) == (2, 1, "unknown")
 
 
-def test_two_deleted_accounts_at_one_venue_keep_it_dedicated(
-    client, duplicate, merge_venues, venue
+def test_a_deleted_account_is_still_one_contributor_after_a_second_merge(
+    duplicate, merge_venues, report_and_delete_account, venue
 ):
-    for former_user in (create_user(), create_user()):
-        create_report(duplicate, former_user, fully_gf_venue="yes")
-        client.delete("/me", headers=create_auth_headers(former_user))
+    survivor = create_venue()
+    report_and_delete_account((venue, CLAIM), (duplicate, CLAIM), (survivor, CLAIM))
+    merge_venues(duplicate, venue)
+
+    merge_venues(venue, survivor)
+
+    assert (survivor.contributor_count, survivor.guidance) == (1, "unknown")
+
+
+def test_two_deleted_accounts_at_one_venue_keep_it_dedicated(
+    duplicate, merge_venues, report_and_delete_account, venue
+):
+    for claimed_venue in (duplicate, duplicate, venue):
+        report_and_delete_account((claimed_venue, CLAIM))
 
     merge_venues(duplicate, venue)
 
     assert venue.guidance == "dedicated"
 
 
-def test_a_deleted_accounts_caution_survives_a_merge(client, duplicate, merge_venues, venue):
-    for reported_venue, answer in [(venue, "no"), (duplicate, "yes")]:
-        former_user = create_user()
-        create_report(reported_venue, former_user, gf_options=answer)
-        client.delete("/me", headers=create_auth_headers(former_user))
+def test_an_account_deleted_after_the_merge_is_another_contributor(
+    duplicate, merge_venues, report_and_delete_account, venue
+):
+    report_and_delete_account((duplicate, CLAIM))
+    merge_venues(duplicate, venue)
+
+    report_and_delete_account((venue, CLAIM))
+
+    assert venue.guidance == "dedicated"
+
+
+@pytest.mark.parametrize("other_answers", [{}, CLAIM], ids=str)
+def test_a_deleted_accounts_caution_survives_anothers_later_yes(
+    duplicate, merge_venues, report_and_delete_account, venue, other_answers
+):
+    report_and_delete_account((venue, {"gf_options": "no", **other_answers}))
+    report_and_delete_account((duplicate, {"gf_options": "yes", **other_answers}))
 
     merge_venues(duplicate, venue)
 
-    assert [caution["kind"] for caution in venue.cautions] == ["no_gf_options"]
+    assert list_caution_kinds(venue) == ["no_gf_options"]
+
+
+def test_a_deleted_accounts_yes_at_both_venues_does_not_outvote_a_no(
+    duplicate, merge_venues, report_and_delete_account, venue
+):
+    report_and_delete_account((venue, {"gf_options": "yes"}), (duplicate, {"gf_options": "yes"}))
+    create_report(venue, gf_options="no")
+
+    merge_venues(duplicate, venue)
+
+    assert list_caution_kinds(venue) == ["no_gf_options"]
 
 
 def test_a_list_entry_follows_the_merge(author, client, duplicate, merge_venues, venue):
