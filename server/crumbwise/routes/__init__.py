@@ -16,6 +16,7 @@ from crumbwise.routes import (
     map_points,
     me,
     moderation,
+    own_venues,
     pages,
     reports,
     sockets,  # noqa: F401 - importing the module registers its event handlers
@@ -43,6 +44,7 @@ API_BLUEPRINTS = (
     flags.blueprint,
     moderation.blueprint,
     corrections.blueprint,
+    own_venues.blueprint,
 )
 
 

@@ -1,6 +1,5 @@
 """What a client sends to search for, add or change a venue."""
 
-import re
 from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates_schema
@@ -10,38 +9,29 @@ from crumbwise.models.enums import Category, DietaryTag, MealType
 from crumbwise.schemas.base import PageQuerySchema, RequestSchema
 from crumbwise.schemas.fields import Latitude, Longitude, Text
 from crumbwise.schemas.reports import MAX_REPORT_PAGE_SIZE
-from crumbwise.services.text import normalize_text
 from crumbwise.services.venue_filters import RANKED_GUIDANCE
+from crumbwise.services.venue_values import create_cuisine_slug, normalize_website
 
 MAX_FILTER_VALUE_COUNT = 50
 MAX_OSM_ID_LENGTH = 30
 MAX_LOOKUP_COUNT = 500
 MAX_LOOKUP_COUNT_WITH_REPORTS = 20
-URL_SCHEME_PATTERN = re.compile(r"[a-z][a-z0-9+-]*:", re.IGNORECASE)
 
 
 class Cuisine(Text):
-    """Loads "Coffee Shop" as the slug `coffee_shop`."""
-
     def __init__(self) -> None:
         super().__init__(limits.MAX_CUISINE_LENGTH, min_length=1)
 
     def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> str:
-        return normalize_text(super()._deserialize(value, attr, data, **kwargs)).replace(" ", "_")
+        return create_cuisine_slug(super()._deserialize(value, attr, data, **kwargs))
 
 
 class Website(Text):
-    """An HTTP or HTTPS address, or "". Loads "example.org" as "https://example.org"."""
-
-    validate_url = validate.URL(schemes={"http", "https"}, error="Not a valid web address.")
+    """An HTTP or HTTPS address, or ""."""
 
     def _deserialize(self, value: Any, attr: Any, data: Any, **kwargs: Any) -> str:
         address = super()._deserialize(value, attr, data, **kwargs)
-        if not address:
-            return address
-        return self.validate_url(
-            address if URL_SCHEME_PATTERN.match(address) else f"https://{address}"
-        )
+        return normalize_website(address) if address else ""
 
 
 class UniqueList(fields.List):

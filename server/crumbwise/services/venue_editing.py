@@ -3,11 +3,14 @@
 from collections.abc import Mapping
 from typing import Any
 
+from crumbwise.models.map_point import MapPoint
 from crumbwise.models.venue import Venue
 from crumbwise.services.abusive_text import reject_abusive_text
 from crumbwise.services.locations import get_country_code, get_time_zone
 from crumbwise.services.opening_hours import compile_weekly_hours
 from crumbwise.services.text import normalize_text
+
+EMPTY_VALUES: tuple[object, ...] = (None, "", [])
 
 
 def reject_abusive_venue_text(values: Mapping[str, Any]) -> None:
@@ -19,6 +22,17 @@ def reject_abusive_venue_text(values: Mapping[str, Any]) -> None:
         openingHours=values.get("opening_hours"),
         phone=values.get("phone"),
     )
+
+
+def select_changed_values(
+    values: Mapping[str, Any], original: Venue | MapPoint | None
+) -> dict[str, Any]:
+    """Return the `values` that differ from `original`'s, or that are not empty if it is None."""
+    return {
+        name: value
+        for name, value in values.items()
+        if _make_comparable(value) != _make_comparable(original and getattr(original, name))
+    }
 
 
 def apply_venue_changes(venue: Venue, changes: Mapping[str, Any]) -> None:
@@ -38,3 +52,10 @@ def set_venue_fields(venue: Venue, values: Mapping[str, Any]) -> None:
     if "lat" in values or "lng" in values:
         venue.time_zone = get_time_zone(venue.lat, venue.lng)
         venue.country_code = get_country_code(venue.lat, venue.lng)
+
+
+def _make_comparable(value: Any) -> Any:
+    """Equate the empty values, and lists that differ only in order."""
+    if value in EMPTY_VALUES:
+        return None
+    return set(value) if isinstance(value, list) else value

@@ -30,9 +30,7 @@ reports_strategy = st.lists(
     max_size=8,
     unique_by=lambda report: (report.contributor, report.visit_date),
 )
-scopes_strategy = st.lists(
-    st.sampled_from("xyz"), min_size=2, max_size=8
-)
+scopes_strategy = st.lists(st.sampled_from("xyz"), min_size=2, max_size=8)
 
 
 def get_outcome(reports):

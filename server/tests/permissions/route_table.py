@@ -61,7 +61,9 @@ def create_scenario(owner):
     """Create a venue, a report and a correction of `owner`, and return the routes' parameters."""
     venue = create_venue(created_by_id=owner.id)
     report = create_report(venue, owner, dedicated_fryer="yes", comment="They changed gloves.")
-    correction = Correction(venue=venue, user_id=owner.id, client_key=uuid.uuid4(), kind="closed")
+    correction = Correction(
+        venue=create_venue(), user_id=owner.id, client_key=uuid.uuid4(), kind="closed"
+    )
     db.session.add(correction)
     db.session.commit()
     return {
@@ -124,6 +126,7 @@ ROUTE_CASES = [
     RouteCase("GET /venues/<venue_id>/reports", allow_anyone(200)),
     RouteCase("POST /venues/lookup", allow_anyone(200), {"ids": ["$venue_id"], "reportLimit": 50}),
     RouteCase("POST /venues", allow_contributors(201), NEW_VENUE),
+    RouteCase("PATCH /venues/<venue_id>", Statuses(401, 403, 200, 403, 403), {"name": "$unique"}),
     RouteCase("POST /venues/<venue_id>/corrections", allow_contributors(201), NEW_CORRECTION),
     RouteCase("POST /reports", allow_contributors(201), NEW_REPORT),
     RouteCase("GET /reports/<report_id>", Statuses(401, 403, 200, 200, 200)),

@@ -1,6 +1,6 @@
 import pytest
 
-from crumbwise.services.duplicates import are_names_similar
+from crumbwise.services.name_similarity import are_names_similar
 
 
 @pytest.mark.parametrize(

@@ -6,7 +6,7 @@ from collections.abc import Mapping
 from enum import StrEnum
 from typing import NamedTuple
 
-from marshmallow import ValidationError, validate
+from marshmallow import ValidationError
 
 from crumbwise.models.enums import Category, DietaryTag, MealType
 from crumbwise.models.venue import (
@@ -21,6 +21,7 @@ from crumbwise.models.venue import (
 from crumbwise.services.geo.osm_reader import OsmElement, Position
 from crumbwise.services.locations import get_country_code
 from crumbwise.services.text import normalize_text
+from crumbwise.services.venue_values import create_cuisine_slug, normalize_website
 
 CATEGORY_BY_TAG = {
     ("shop", "bakery"): Category.BAKERY,
@@ -53,7 +54,6 @@ MEAL_TYPE_BY_NAME = {
 NUMBER_FIRST_COUNTRY_CODES = frozenset(
     "AU CA FR GB GG HK IE IM IN JE KH LK LU MC MT MY NZ PH SG TH US VN ZA".split()  # noqa: SIM905
 )
-WEBSITE_VALIDATOR = validate.URL(schemes={"http", "https"})
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 
 
@@ -135,7 +135,7 @@ def _parse_cuisines(tags: Mapping[str, str]) -> list[str]:
     names = re.split("[;,]", tags.get("cuisine", ""))
     if tags.get("amenity") == "ice_cream":
         names.append("ice_cream")
-    slugs = dict.fromkeys(normalize_text(name).replace(" ", "_") for name in names)
+    slugs = dict.fromkeys(map(create_cuisine_slug, names))
     return [slug for slug in slugs if 0 < len(slug) <= MAX_CUISINE_LENGTH][:MAX_CUISINE_COUNT]
 
 
@@ -168,10 +168,7 @@ def _parse_phone(tags: Mapping[str, str]) -> str:
 
 def _parse_website(tags: Mapping[str, str]) -> str:
     address = _get_first_value(tags, "website", "contact:website").split(";")[0].strip()
-    # Mappers sometimes enter an email address, which would pass as a URL with a user name.
-    if "@" in address and "/" not in address:
-        return ""
     try:
-        return WEBSITE_VALIDATOR(address if "://" in address else f"https://{address}")
+        return normalize_website(address)
     except ValidationError:
         return ""

@@ -11,9 +11,9 @@ from tqdm import tqdm
 from crumbwise.extensions import db
 from crumbwise.models.map_point import MapPoint
 from crumbwise.models.venue import Venue
-from crumbwise.services.duplicates import are_names_similar
+from crumbwise.services.duplicate_venues import DUPLICATE_RADIUS_METERS, lock_venue_creation
 from crumbwise.services.geo.bulk_load import analyze_table
-from crumbwise.services.venue_creation import CREATION_LOCK_NAME, DUPLICATE_RADIUS_METERS
+from crumbwise.services.name_similarity import are_names_similar
 from crumbwise.services.venue_editing import set_venue_fields
 from crumbwise.services.venue_rows import IS_WITHIN_RADIUS
 
@@ -60,7 +60,7 @@ def sync_venues(osm_ids: Sequence[str]) -> Counter[SyncOutcome]:
 
 
 def _sync_batch(osm_ids: Sequence[str]) -> list[SyncOutcome]:
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(CREATION_LOCK_NAME))))
+    lock_venue_creation()
     venues = db.session.scalars(
         select(Venue)
         .where(Venue.osm_id.in_(osm_ids))
