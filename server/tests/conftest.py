@@ -73,6 +73,22 @@ def client(app):
 
 
 @pytest.fixture
+def run_command(app):
+    """Run a `flask` command in its own session, so that a missing commit fails the test."""
+
+    def invoke_command(*arguments):
+        db.session.commit()
+        with app.app_context():
+            result = app.test_cli_runner().invoke(
+                args=[*map(str, arguments)], catch_exceptions=False
+            )
+        db.session.expire_all()
+        return result
+
+    return invoke_command
+
+
+@pytest.fixture
 def statements(app):
     """The SQL statements executed so far. Clear it before the request under test."""
     executed_statements = []

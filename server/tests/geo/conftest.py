@@ -1,23 +1,6 @@
 import pytest
 
-from crumbwise.extensions import db
 from tests.geo.factories import build_osm_xml
-
-
-@pytest.fixture
-def run_command(app):
-    """Run a `flask` command in its own session, so that a missing commit fails the test."""
-
-    def invoke_command(*arguments):
-        db.session.commit()
-        with app.app_context():
-            result = app.test_cli_runner().invoke(
-                args=[*map(str, arguments)], catch_exceptions=False
-            )
-        db.session.expire_all()
-        return result
-
-    return invoke_command
 
 
 @pytest.fixture

@@ -82,9 +82,19 @@ def test_repeat_import_keeps_a_field_that_a_person_entered(import_elements, venu
 def test_repeat_import_keeps_reports_and_guidance(import_elements, venue):
     create_report(venue, **ALL_PRACTICES_YES)
 
-    import_elements(build_node(1, {**CAFE, "name": "Eino"}))
+    import_elements(build_node(1, {**CAFE, "name": "Café Aino"}))
 
-    assert (venue.report_count, venue.guidance) == (1, "well_prepared")
+    assert (venue.name, venue.report_count, venue.guidance) == ("Café Aino", 1, "well_prepared")
+
+
+@pytest.mark.parametrize("status", ["visible", "flagged"])
+def test_next_tenant_does_not_inherit_a_venue_with_reports(import_elements, venue, status):
+    create_report(venue, **ALL_PRACTICES_YES, status=status)
+
+    result = import_elements(build_node(1, {**CAFE, "name": "Pasta House", "phone": "123"}))
+
+    assert (venue.name, venue.phone) == ("Aino", None)
+    assert "1 not updated: the venue has reports" in result.stdout
 
 
 def test_repeat_import_does_not_reopen_a_closed_venue(import_elements, venue):

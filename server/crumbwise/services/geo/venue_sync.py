@@ -38,6 +38,7 @@ class SyncOutcome(StrEnum):
     CREATED = "created"
     UPDATED = "updated"
     UNCHANGED = "unchanged"
+    RENAMED = "not updated: the venue has reports, and the map gives it a different name"
     DUPLICATE = "not created: a venue with a similar name is within 50 m"
 
 
@@ -101,6 +102,10 @@ def _update_venue(venue: Venue, point: MapPoint) -> SyncOutcome:
         for name in IMPORTED_FIELD_NAMES
         if name not in venue.edited_fields and getattr(point, name) != getattr(venue, name)
     }
+    # Mappers reuse an element for the next tenant, who must not inherit the venue's guidance.
+    has_reports = venue.report_count or venue.under_review_count
+    if has_reports and "name" in changes and not are_names_similar(venue.name, point.name):
+        return SyncOutcome.RENAMED
     set_venue_fields(venue, changes)
     return SyncOutcome.UPDATED if changes else SyncOutcome.UNCHANGED
 
