@@ -90,3 +90,19 @@ def test_full_code_replaces_its_district_once_imported(search_places, import_dum
 @pytest.mark.parametrize("query", ["2210", "99999", "ZZ9 9ZZ", "48653 Finland"])
 def test_unknown_code_gives_an_empty_list(search_places, query):
     assert search_places(query) == []
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("Mannerheimintie 1, 00100 Helsinki", "Helsinki"),
+        ("Carrollton, TX 75011", "Carrollton"),
+        ("12 Ladbroke Grove, London W10 5QB", "North Kensington"),
+    ],
+)
+def test_finds_the_code_in_an_address(search_places, query, expected_name):
+    assert [item["name"] for item in search_places(query)] == [expected_name]
+
+
+def test_house_number_is_not_a_code(search_places):
+    assert search_places("2741 High Street") == []

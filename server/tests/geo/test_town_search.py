@@ -19,6 +19,7 @@ PLACES = [
     build_place(11, "Bath", "GB", 51.38, -2.36, 94_782),
     build_place(12, "Bathinda", "IN", 30.21, 74.94, 285_788),
     build_place(13, "Maturín", "VE", 9.75, -63.18, 410_972, alternate_names=["MUN"]),
+    build_place(14, "Schwabing", "DE", 48.17, 11.59, 68_000),
 ]
 
 
@@ -138,3 +139,20 @@ def test_invalid_parameter_is_named(client, query_string, expected_field):
     response = client.get(f"/geo/search?{query_string}")
 
     assert (response.status_code, list(response.json["fields"])) == (422, [expected_field])
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [
+        ("Schwabing, Munich", "Schwabing"),
+        ("schwabing münchen", "Schwabing"),
+        ("Paris 11", "Paris"),
+        ("Paris 11ème", "Paris"),
+    ],
+)
+def test_district_is_found_beside_its_city(search_places, query, expected_name):
+    assert search_places(query)[0]["name"] == expected_name
+
+
+def test_district_of_another_city_is_not_found(search_places):
+    assert search_places("Schwabing, Paris") == []

@@ -1,4 +1,4 @@
-"""Finds postal codes as people type them, alone or beside a town or a country."""
+"""Finds postal codes as typed: alone, beside a town or a country, or in an address."""
 
 import re
 from collections.abc import Iterator, Sequence
@@ -11,9 +11,11 @@ from crumbwise.extensions import db
 from crumbwise.models.postal_code import PostalCode
 from crumbwise.services.geo.ranking import Origin, PlaceResult, build_distance
 from crumbwise.services.geo.search_terms import QualifierMatch, match_qualifiers
+from crumbwise.services.text import normalize_text
 
 MAX_POSTAL_CODE_COUNT = 20
 MAX_WORDS_PER_CODE = 2
+MIN_LOCALITY_WORD_LENGTH = 4
 
 # The table holds only the area of these countries' codes, which is the pattern's first group.
 AREA_PATTERNS = {
@@ -87,9 +89,19 @@ def _select_best_match_per_country(
             suits_country = country_codes is None or row.country_code in country_codes
             if row.search_key != search_key or not suits_country:
                 continue
-            if quality := match_qualifiers(qualifiers, row.country_code, row.region, row.name):
+            if quality := _match_row(row, qualifiers):
                 matches_by_country.setdefault(row.country_code, Match(row, quality))
-    return list(matches_by_country.values())
+    matches = list(matches_by_country.values())
+    return [match for match in matches if match.quality > QualifierMatch.SOME_WORDS] or matches
+
+
+def _match_row(row: Row[Any], qualifiers: list[str]) -> QualifierMatch:
+    if quality := match_qualifiers(qualifiers, row.country_code, row.region, row.name):
+        return quality
+    # A whole address also holds a street, so one word of the locality or region has to suffice.
+    row_words = normalize_text(f"{row.name} {row.region or ''}").split()
+    is_address = any(len(word) >= MIN_LOCALITY_WORD_LENGTH for word in {*row_words} & {*qualifiers})
+    return QualifierMatch.SOME_WORDS if is_address else QualifierMatch.NONE
 
 
 def _get_sort_key(match: Match) -> tuple[int, float, int, str]:

@@ -15,8 +15,9 @@ class QualifierMatch(IntEnum):
     """How the words beside a name fit a place: "MI" is Michigan's code, and begins Mississippi."""
 
     NONE = 0
-    PREFIXES = 1
-    WHOLE_WORDS = 2
+    SOME_WORDS = 1
+    PREFIXES = 2
+    WHOLE_WORDS = 3
 
 
 def create_search_key(text: str) -> str:
