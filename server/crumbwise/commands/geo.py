@@ -3,15 +3,15 @@ from contextlib import contextmanager
 from pathlib import Path
 
 import click
-from flask.cli import AppGroup
 
+from crumbwise.commands.group import CommandGroup
 from crumbwise.services.bundled_data import load_bundled_data
 from crumbwise.services.geo.errors import InvalidFileError
 from crumbwise.services.geo.osm_import import import_osm_file
 from crumbwise.services.geo.postal_import import import_postal_codes
 from crumbwise.services.geo.venue_sync import SyncOutcome
 
-commands = AppGroup("geo", help="Load places, postal codes and map points.")
+commands = CommandGroup("geo", help="Load places, postal codes and map points.")
 
 INPUT_FILE = click.Path(exists=True, dir_okay=False, resolve_path=True, path_type=Path)
 

@@ -1,12 +1,12 @@
 import click
-from flask.cli import AppGroup
 
+from crumbwise.commands.group import CommandGroup
 from crumbwise.models.user import Role, User
 from crumbwise.services.account_deletion import delete_account
 from crumbwise.services.email_addresses import normalize_email
 from crumbwise.services.users import find_user, set_role
 
-commands = AppGroup("users", help="Manage accounts.")
+commands = CommandGroup("users", help="Manage accounts.")
 
 
 @commands.command("set-role")

@@ -3,15 +3,15 @@ from typing import BinaryIO
 from urllib.parse import urlsplit
 
 import click
-from flask.cli import AppGroup
 
+from crumbwise.commands.group import CommandGroup
 from crumbwise.errors import NotFoundError
 from crumbwise.services.duplicate_venues import find_similar_neighbors
 from crumbwise.services.venue_export import export_venues
 from crumbwise.services.venue_lookup import get_venue
 from crumbwise.services.venue_reopening import reopen_venue
 
-commands = AppGroup("venues", help="Export or reopen venues.")
+commands = CommandGroup("venues", help="Export or reopen venues.")
 
 
 @commands.command("export")
