@@ -43,13 +43,13 @@ class ConfigError(SystemExit):
 
 def load_service_config(environ: Mapping[str, str], statement_timeout_ms: int) -> dict[str, Any]:
     """Return the configuration of a web or worker process, which needs Redis and SMTP too."""
-    _require_settings(environ, SERVICE_SETTING_NAMES)
+    require_settings(environ, SERVICE_SETTING_NAMES)
     return load_config(environ, statement_timeout_ms)
 
 
 def load_config(environ: Mapping[str, str], statement_timeout_ms: int = 0) -> dict[str, Any]:
     """Return the configuration. A `statement_timeout_ms` of 0 lets statements run unbounded."""
-    _require_settings(environ, COMMAND_SETTING_NAMES)
+    require_settings(environ, COMMAND_SETTING_NAMES)
     if len(environ["SECRET_KEY"]) < MIN_SECRET_KEY_LENGTH:
         raise ConfigError(f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters.")
 
@@ -124,7 +124,7 @@ def _build_engine_options(
     }
 
 
-def _require_settings(environ: Mapping[str, str], names: Iterable[str]) -> None:
+def require_settings(environ: Mapping[str, str], names: Iterable[str]) -> None:
     missing_names = [name for name in names if not environ.get(name)]
     if missing_names:
         raise ConfigError(f"Set the environment variables {', '.join(missing_names)}.")

@@ -8,8 +8,11 @@ from marshmallow import fields, validate
 
 # Control characters other than tab and line ends, and surrogates, which UTF-8 cannot encode.
 INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]")
-# The zero-width space and the byte order mark, which come with pasted text.
-INVISIBLE_CHARACTER_PATTERN = re.compile("[\u200b\ufeff]")
+# These come with pasted text: the zero-width space, word joiner and byte order mark, direction
+# overrides, and direction marks at either end.
+INVISIBLE_CHARACTER_PATTERN = re.compile(
+    r"[\u200b\u2060\ufeff\u202a-\u202e]|^[\s\u200e\u200f]+|[\u200e\u200f]$"
+)
 
 
 class Text(fields.String):

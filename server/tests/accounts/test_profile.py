@@ -14,7 +14,13 @@ def update_profile(client, user, **changes):
 
 @pytest.mark.parametrize(
     ("typed_name", "expected_name"),
-    [("  Ana   B \n", "Ana B"), ("Zoe\u0308", "Zoë"), ("\ufeffAna\u200b", "Ana"), (None, None)],
+    [
+        ("  Ana   B \n", "Ana B"),
+        ("Zoe\u0308", "Zoë"),
+        ("\ufeffAna\u200b", "Ana"),
+        ("\u202dAna\u202c", "Ana"),
+        (None, None),
+    ],
 )
 def test_the_display_name_is_stored_clean(client, typed_name, expected_name):
     profile = update_profile(client, create_user(display_name="Old"), displayName=typed_name)
@@ -22,7 +28,9 @@ def test_the_display_name_is_stored_clean(client, typed_name, expected_name):
     assert profile["displayName"] == expected_name
 
 
-@pytest.mark.parametrize("name", ["", "   ", "\u200b", "x" * 41, "a\x00b", "a\ud800b", 7])
+@pytest.mark.parametrize(
+    "name", ["", "   ", "\u200b", "\u200e", "\u2060", "x" * 41, "a\x00b", "a\ud800b", 7]
+)
 def test_an_invalid_display_name_is_422(client, name):
     response = client.patch("/me", json={"displayName": name}, headers=create_auth_headers())
 

@@ -14,6 +14,7 @@ from tests.factories import create_auth_headers
         "Arroz negro con pollo, una concha, un cono de helado, rape a la plancha",
         "Un artículo ridículo sobre la tarta de la abuela",
         "Puttanesca, pesce, finocchio, carciofo, fava, pisello, cozza, quaglia e grano duro",
+        "Piazza della Chiappa 3, Rapallo",
         "Bitte die Pute mit dicker Soße bei Peter",
         "كسكس باللحم مع لبن وزبدة وزبيب وحمام محشي",
         "Sharma’s Kitchen, Phuc Long and Fuk Lee",

@@ -7,7 +7,7 @@ from pathlib import Path
 from cryptography import x509
 from cryptography.hazmat.primitives.serialization import load_pem_private_key
 
-from crumbwise.config import ConfigError
+from crumbwise.config import ConfigError, require_settings
 from crumbwise.models.subscription import Store
 from crumbwise.services.billing.app_store import (
     PRODUCTION_ENVIRONMENT,
@@ -44,10 +44,10 @@ def create_receipt_verifiers(environ: Mapping[str, str]) -> dict[Store, ReceiptV
 
 def _has_settings(environ: Mapping[str, str], names: Sequence[str]) -> bool:
     """Return whether all of `names` are set. Setting only some of them is an error."""
-    missing_names = [name for name in names if not environ.get(name)]
-    if 0 < len(missing_names) < len(names):
-        raise ConfigError(f"Set the environment variables {', '.join(missing_names)}.")
-    return not missing_names
+    if not any(environ.get(name) for name in names):
+        return False
+    require_settings(environ, names)
+    return True
 
 
 def _create_app_store_verifier(environ: Mapping[str, str]) -> AppStoreVerifier:
