@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@mdi/font',
   'fast-check',
   'pure-rand',
 ];

@@ -1,6 +1,5 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
 import { useTheme } from '../theme';
+import { IconSet } from '../theme/iconSet';
 
 const DIRECTIONAL_ICON_PATTERN = /-(left|right)$|^(login|logout|send|undo|open-in-new)/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
@@ -13,7 +12,7 @@ const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 export function Icon({ name, size = 22, color = 'text', style }) {
   const { colors, isRtl } = useTheme();
   return (
-    <MaterialCommunityIcons
+    <IconSet
       aria-hidden
       name={name}
       size={size}

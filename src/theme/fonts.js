@@ -1,11 +1,12 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
 import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+
+import { IconSet } from './iconSet';
 
 export const FONT_ASSETS = {
   PlusJakartaSans_500Medium,
   PlusJakartaSans_700Bold,
   PlusJakartaSans_800ExtraBold,
-  ...MaterialCommunityIcons.font,
+  ...IconSet.font,
 };
