@@ -10,6 +10,9 @@ import { createFakeBilling } from '../fakeBilling';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { IframeWebView } from './IframeWebView';
 import { browserTokenStorage } from './browserTokenStorage';
+import { applyFontScale } from './fontScale';
+
+applyFontScale(Number(localStorage.getItem('font-scale') ?? 1));
 
 const services = {
   apiUrl: buildApiUrl(window.location.hostname),

@@ -2,11 +2,7 @@ import { Text } from 'react-native';
 
 import { isRtlLanguage } from '../i18n/languages';
 import { useTheme } from '../theme';
-import { getTypography } from '../theme/typography';
-
-const MAX_FONT_SCALE = 2;
-// At twice its size, a title's longer words are wider than a phone.
-const MAX_TITLE_FONT_SCALE = 1.5;
+import { getTypography, MAX_FONT_SCALE } from '../theme/typography';
 
 /**
  * @param {object} props Also takes the props of Text.
@@ -20,7 +16,6 @@ export function AppText({
   color = 'text',
   align = 'start',
   language,
-  maxFontSizeMultiplier = variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE,
   style,
   ...textProps
 }) {
@@ -30,7 +25,7 @@ export function AppText({
   const direction = isRtl ? 'rtl' : 'ltr';
   return (
     <Text
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       lang={language}
       accessibilityLanguage={language}
       style={[

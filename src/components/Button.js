@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useStyles, useTheme } from '../theme';
 
 import { AppText } from './AppText';
@@ -19,8 +20,7 @@ const CONTENT_COLORS = {
  * @param {string} props.label
  * @param {'primary' | 'secondary' | 'outline' | 'danger' | 'text'} [props.variant]
  * @param {'large' | 'small'} [props.size] A small button is a capsule.
- * @param {string} [props.icon]
- * @param {number} [props.maxFontScale] Limits the label's scale.
+ * @param {string} [props.icon] Gives its room to the label at a large text size.
  * @param {boolean} [props.loading] Shows a spinner and ignores presses.
  */
 export function Button({
@@ -28,7 +28,6 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
-  maxFontScale,
   loading = false,
   disabled = false,
   style,
@@ -38,6 +37,7 @@ export function Button({
   const styles = useStyles(createStyles);
   const color = colors[CONTENT_COLORS[variant]];
   const isSmall = size === 'small';
+  const isIconVisible = !useIsLargeText() && !loading;
   return (
     <Touchable
       aria-label={label}
@@ -47,12 +47,11 @@ export function Button({
       {...pressableProps}
     >
       {loading && <ActivityIndicator color={color} />}
-      {icon && !loading && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+      {icon && isIconVisible && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
       <AppText
         variant={isSmall ? 'chip' : 'cardTitle'}
         color={color}
         align="center"
-        maxFontSizeMultiplier={maxFontScale}
         style={styles.label}
       >
         {label}

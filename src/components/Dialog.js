@@ -1,6 +1,7 @@
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useStyles, useTheme } from '../theme';
 
 import { AppText } from './AppText';
@@ -37,7 +38,8 @@ export function Dialog({
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isIconVisible = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const isLargeText = useIsLargeText();
+  const isIconVisible = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON && !isLargeText;
   if (!visible) return null;
 
   const margins = { marginTop: insets.top + spacing.md, marginBottom: insets.bottom + spacing.md };
@@ -46,7 +48,7 @@ export function Dialog({
       label={title}
       onClose={hasUnsavedInput ? Keyboard.dismiss : onClose}
       style={styles.overlay}
-      panelStyle={[styles.panel, margins]}
+      panelStyle={[styles.panel, !isLargeText && styles.compactPanel, margins]}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.heading}>
@@ -78,7 +80,8 @@ export function Dialog({
 const createStyles = ({ radius, sizes, spacing }) =>
   StyleSheet.create({
     overlay: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.gutter },
-    panel: { width: '100%', maxWidth: sizes.dialog, borderRadius: radius.dialog },
+    panel: { width: '100%', borderRadius: radius.dialog },
+    compactPanel: { maxWidth: sizes.dialog },
     content: { gap: spacing.md, padding: spacing.lg },
     heading: { gap: spacing.sm },
     icon: { alignSelf: 'center', marginBottom: spacing.xs },

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../theme';
-import { MAX_PINNED_FONT_SCALE } from '../theme/typography';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -29,13 +28,7 @@ export function ScreenHeader({ title, leading = 'back', onBack, actions }) {
       />
       <View style={styles.title}>
         {title ? (
-          <AppText
-            role="heading"
-            variant="cardTitle"
-            align="center"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          >
+          <AppText role="heading" variant="cardTitle" align="center" numberOfLines={2}>
             {title}
           </AppText>
         ) : null}

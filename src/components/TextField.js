@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useStyles, useTheme } from '../theme';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { countCodePoints } from '../utils/text';
 
 import { AppText } from './AppText';
@@ -55,7 +56,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.green}
           selectionColor={colors.primary}

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { useStyles } from '../theme';
 
-const MAX_FONT_SCALE = 1.3;
-
 /** The attribution that the tiles' licences require, and a note where the map has no streets. */
 export function MapCredit({ isStreetDetailMissing }) {
   const { t } = useTranslation();
@@ -13,23 +11,12 @@ export function MapCredit({ isStreetDetailMissing }) {
   return (
     <View style={styles.container}>
       {isStreetDetailMissing && (
-        <AppText
-          variant="captionStrong"
-          color="textMuted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.text}
-        >
+        <AppText variant="captionStrong" color="textMuted" style={styles.text}>
           {t('discover.map.noStreetDetail')}
         </AppText>
       )}
       <View style={styles.credit}>
-        <AppText
-          language="en"
-          variant="caption"
-          color="textMuted"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.text}
-        >
+        <AppText language="en" variant="caption" color="textMuted" style={styles.text}>
           {t('discover.map.credit')}
         </AppText>
       </View>
@@ -54,5 +41,5 @@ const createStyles = ({ map, radius, spacing }) =>
       fontSize: 10,
       lineHeight: 14,
     },
-    credit: { marginStart: 'auto' },
+    credit: { flexShrink: 1, marginStart: 'auto' },
   });

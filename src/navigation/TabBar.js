@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTabBarOffset } from '../hooks/useTabBarInset';
 import { useStyles } from '../theme';
 
 import { AddMenu } from './AddMenu';
-
-const MAX_LABEL_FONT_SCALE = 1.2;
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 export function TabBar({ state, descriptors, navigation }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const bottom = useTabBarOffset();
+  // Four large labels do not fit, so the selected tab alone has one.
+  const isLargeText = useIsLargeText();
 
   const tabs = state.routes.map((route, index) => {
     const isSelected = index === state.index;
@@ -34,24 +35,24 @@ export function TabBar({ state, descriptors, navigation }) {
         role="tab"
         aria-label={label}
         aria-selected={isSelected}
-        // The bar has a fixed height, so large text uses the iOS large content viewer.
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={label}
         onPress={selectTab}
-        style={styles.tab}
+        style={[styles.tab, isLargeText && styles.contentSizedTab]}
       >
         {descriptors[route.key].options.tabBarIcon({ color })}
-        <AppText
-          variant="captionStrong"
-          color={color}
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+        {(isSelected || !isLargeText) && (
+          <AppText
+            variant="captionStrong"
+            color={color}
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        )}
       </Touchable>
     );
   });
@@ -79,6 +80,7 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
       backgroundColor: colors.surface,
       ...shadows.floating,
     },
-    tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
-    label: { fontSize: 11 },
+    tab: { flexGrow: 1, flexBasis: 0, alignItems: 'center', justifyContent: 'center', gap: 1 },
+    contentSizedTab: { flexBasis: 'auto', flexShrink: 1, minWidth: sizes.touchTarget },
+    label: { maxWidth: '100%', fontSize: 11 },
   });

@@ -23,8 +23,8 @@ const TYPE_SCALE = {
   },
 };
 
-/** The limit of text that does not scroll, which at a larger scale would cover a small screen. */
-export const MAX_PINNED_FONT_SCALE = 1.5;
+/** Text follows the system text size up to this scale. */
+export const MAX_FONT_SCALE = 2;
 
 // Plus Jakarta Sans has no glyphs for the scripts of these languages.
 const SYSTEM_FONT_LANGUAGES = ['ar', 'el', 'ja', 'zh'];

@@ -2,9 +2,9 @@
  * Writes each scene of scenes/ to screenshots/, in light and dark.
  *
  * A scene is `{name, isMain?, show(openApp)}`: `show` opens the app, brings it to one state and
- * returns. A main scene is also captured at 320 x 568 and in Arabic.
+ * returns. A main scene is also captured at 320 x 568, with text at 200% and in Arabic.
  *
- * Arguments: [NAME_PATTERN] [--language CODE]
+ * Arguments: [NAME_PATTERN] [--language CODE] [--font-scale NUMBER]
  */
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
@@ -34,13 +34,18 @@ function loadScenes(namePattern) {
 }
 
 /** A variant maps each colour scheme that it captures to its file suffix. */
-function listVariants(scene, language) {
-  if (language) return [{ options: { language }, suffixes: { light: language } }];
+function listVariants(scene, { language, 'font-scale': fontScale }) {
+  if (language || fontScale) {
+    const suffix = [language, fontScale && `x${fontScale}`].filter(Boolean).join('-');
+    const options = { language, fontScale: fontScale && Number(fontScale) };
+    return [{ options, suffixes: { light: suffix } }];
+  }
   const standardVariant = { options: {}, suffixes: { light: 'light', dark: 'dark' } };
   if (!scene.isMain) return [standardVariant];
   return [
     standardVariant,
     { options: { viewport: SMALL_VIEWPORT }, suffixes: { light: 'small' } },
+    { options: { fontScale: 2 }, suffixes: { light: 'large-text' } },
     { options: { language: 'ar' }, suffixes: { light: 'ar' } },
   ];
 }
@@ -61,12 +66,12 @@ async function captureVariant(browser, scene, variant) {
 
 async function captureScenes() {
   const { values, positionals } = parseArgs({
-    options: { language: { type: 'string' } },
+    options: { language: { type: 'string' }, 'font-scale': { type: 'string' } },
     allowPositionals: true,
   });
   const browser = await launchChromium();
   for (const scene of loadScenes(new RegExp(positionals[0] ?? ''))) {
-    for (const variant of listVariants(scene, values.language)) {
+    for (const variant of listVariants(scene, values)) {
       const label = `${scene.name} (${Object.values(variant.suffixes).join(', ')})`;
       try {
         await captureVariant(browser, scene, variant);

@@ -9,25 +9,29 @@ import { Banner } from '../Banner';
 /**
  * Says that the content is a stored copy, and how old it is. It renders nothing while online,
  * unless `hasRefreshFailed`.
- * @param {{updatedAt?: number | null, hasRefreshFailed?: boolean, style?: object}} props
+ * @param {object} props
+ * @param {number | null} [props.updatedAt]
+ * @param {boolean} [props.hasRefreshFailed]
+ * @param {boolean} [props.hideQueue] Omits the count of queued submissions and its link.
  */
-export function OfflineBanner({ updatedAt, hasRefreshFailed = false, style }) {
+export function OfflineBanner({ updatedAt, hasRefreshFailed = false, hideQueue = false, style }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const queuedCount = useSubmissions().length;
+  const isQueueVisible = queuedCount > 0 && !hideQueue;
   if (isOnline && !hasRefreshFailed) return null;
 
   const details = [
     updatedAt && t('queue.lastUpdated', { timestamp: formatTimestamp(updatedAt) }),
-    queuedCount > 0 && t('queue.queuedCount', { count: queuedCount }),
+    isQueueVisible && t('queue.queuedCount', { count: queuedCount }),
   ];
   return (
     <Banner
       icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
       title={isOnline ? t('queue.refreshFailed') : t('queue.offline')}
       message={details.filter(Boolean).join(' · ')}
-      onPress={queuedCount > 0 ? () => navigation.navigate('Queue') : undefined}
+      onPress={isQueueVisible ? () => navigation.navigate('Queue') : undefined}
       style={style}
     />
   );

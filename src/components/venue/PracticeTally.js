@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../theme';
 import { PRACTICE_ICONS } from '../../utils/practices';
 import { AppText } from '../AppText';
@@ -13,15 +14,16 @@ import { Icon } from '../Icon';
 export function PracticeTally({ practice, tally: { yes, no } }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const isAnswered = yes + no > 0;
   return (
     <View accessible style={styles.container}>
-      <View style={styles.row}>
-        <Icon name={PRACTICE_ICONS[practice]} size={18} color="brown" />
-        <AppText variant="bodyStrong" style={styles.name}>
+      <View style={!isLargeText && styles.row}>
+        {!isLargeText && <Icon name={PRACTICE_ICONS[practice]} size={18} color="brown" />}
+        <AppText variant="bodyStrong" style={!isLargeText && styles.name}>
           {t(`guidance.practice.${practice}`)}
         </AppText>
-        <AppText variant="caption" color="textMuted" align="end" style={styles.counts}>
+        <AppText variant="caption" color="textMuted" style={!isLargeText && styles.counts}>
           {isAnswered ? t('guidance.tally.counts', { yes, no }) : t('guidance.tally.unanswered')}
         </AppText>
       </View>
@@ -39,7 +41,7 @@ const createStyles = ({ colors, guidance, radius, spacing }) =>
     container: { gap: 6 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     name: { flex: 1 },
-    counts: { maxWidth: '40%' },
+    counts: { maxWidth: '40%', textAlign: 'end' },
     bar: { flexDirection: 'row', gap: 2 },
     segment: { minWidth: 6, height: 6, borderRadius: radius.capsule },
     yes: { backgroundColor: guidance.dedicated.color },

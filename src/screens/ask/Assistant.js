@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { Disclaimer } from '../../components/venue/Disclaimer';
 import { useAssistant } from '../../hooks/useAssistant';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 import { AnswerActions } from './AnswerActions';
 import { AnswerForm } from './AnswerForm';
@@ -34,8 +35,9 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
   const notes = useNotedAnswers({ venueId, venueName: venue?.name, draft, updateDraft, questions });
   const [isTyping, setIsTyping] = useState(false);
   const hasQuestions = questions.length > 0;
-  // Above the tab bar or an open keyboard, pinned buttons would leave a small phone little room.
-  const areActionsPinned = notes.isNoting || (venueId !== null && !isTyping);
+  const isLargeText = useIsLargeText();
+  // With large text, the tab bar or an open keyboard, pinned buttons would leave little room.
+  const areActionsPinned = !isLargeText && (notes.isNoting || (venueId !== null && !isTyping));
 
   const actions = hasQuestions && <AnswerActions notes={notes} />;
   const footer = (
@@ -61,6 +63,7 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
     return (
       <Screen key="answers" header={header} footer={footer}>
         <AnswerForm questions={questions} language={language} notes={notes} />
+        {!areActionsPinned && actions}
       </Screen>
     );
   }

@@ -29,7 +29,7 @@ export function FilterButton() {
       />
       {count > 0 && (
         <View aria-hidden style={styles.badge}>
-          <AppText variant="captionStrong" color="surface" maxFontSizeMultiplier={1}>
+          <AppText variant="captionStrong" color="surface" allowFontScaling={false}>
             {formatNumber(count)}
           </AppText>
         </View>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -50,15 +50,16 @@ export function FiltersScreen({ navigation }) {
   }));
 
   const footer = (
-    <View style={styles.actions}>
-      <Button
-        variant="secondary"
-        label={t('discover.filters.reset')}
-        style={styles.reset}
-        onPress={() => setDraft(DEFAULT_FILTERS)}
-      />
-      <Button label={t('discover.filters.apply')} style={styles.apply} onPress={applyDraft} />
-    </View>
+    <ButtonRow
+      actions={[
+        {
+          variant: 'secondary',
+          label: t('discover.filters.reset'),
+          onPress: () => setDraft(DEFAULT_FILTERS),
+        },
+        { label: t('discover.filters.apply'), onPress: applyDraft },
+      ]}
+    />
   );
 
   return (
@@ -122,7 +123,4 @@ export function FiltersScreen({ navigation }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     hint: { marginTop: -spacing.xs, marginHorizontal: spacing.xs },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.ms },
-    reset: { flexGrow: 1, flexShrink: 1 },
-    apply: { flexGrow: 3, flexShrink: 1 },
   });

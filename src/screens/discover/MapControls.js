@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../theme';
-import { MAX_PINNED_FONT_SCALE } from '../../theme/typography';
 import { showToast } from '../../utils/toast';
 
 import { useDeviceOrigin } from './useDeviceOrigin';
@@ -16,6 +16,7 @@ export function MapControls({ onRecenter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { problem, requiresSettings, switchToDevice, openSettings } = useDeviceOrigin();
 
   async function handleRecenter() {
@@ -34,8 +35,8 @@ export function MapControls({ onRecenter }) {
     <View style={styles.row}>
       <Button
         icon="silverware-fork-knife"
+        size={isLargeText ? 'small' : 'large'}
         label={t('discover.suggestions.title')}
-        maxFontScale={MAX_PINNED_FONT_SCALE}
         style={styles.suggestions}
         onPress={() => navigation.navigate('Suggestions')}
       />

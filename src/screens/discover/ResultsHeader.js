@@ -8,7 +8,6 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Touchable } from '../../components/Touchable';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStyles } from '../../theme';
-import { MAX_PINNED_FONT_SCALE } from '../../theme/typography';
 
 import { describeOrigin } from './describeOrigin';
 
@@ -33,21 +32,11 @@ export function ResultsHeader({ origin, radius, results, isListView, onViewChang
           style={styles.text}
           onPress={() => navigation.navigate('PlacePicker')}
         >
-          <AppText
-            variant="section"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          >
+          <AppText variant="section" numberOfLines={1}>
             {getTitle(results, t)}
           </AppText>
           <View style={styles.origin}>
-            <AppText
-              variant="captionStrong"
-              color="brown"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-              style={styles.label}
-            >
+            <AppText variant="captionStrong" color="brown" numberOfLines={2} style={styles.label}>
               {origin ? describeOrigin(origin, radius, t) : t('discover.origin.none')}
             </AppText>
             <Icon name="chevron-down" size={16} color="brown" />

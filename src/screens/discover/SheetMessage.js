@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
@@ -28,17 +28,13 @@ export function SheetMessage({ icon, tone, title, message, actions }) {
           </AppText>
         </View>
       </View>
-      <View style={styles.actions}>
-        {actions.map((action, index) => (
-          <Button
-            key={action.label}
-            size="small"
-            variant={index === 0 ? 'primary' : 'outline'}
-            style={styles.action}
-            {...action}
-          />
-        ))}
-      </View>
+      <ButtonRow
+        size="small"
+        actions={actions.map((action, index) => ({
+          variant: index === 0 ? 'primary' : 'outline',
+          ...action,
+        }))}
+      />
     </Card>
   );
 }
@@ -48,6 +44,4 @@ const createStyles = ({ spacing }) =>
     card: { gap: spacing.ms, padding: spacing.ms },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
     text: { flex: 1 },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    action: { flexGrow: 1, paddingHorizontal: spacing.ms },
   });

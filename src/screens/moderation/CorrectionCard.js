@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useStyles } from '../../theme';
@@ -9,7 +10,6 @@ import { getDistanceMeters } from '../../utils/coordinates';
 import { formatDistance, formatTimestamp } from '../../utils/format';
 import { CORRECTION_ICONS } from '../../utils/venueOptions';
 
-import { ActionRow } from './ActionRow';
 import { VenueLink } from './VenueLink';
 import { describeChanges } from './describeChanges';
 
@@ -77,7 +77,7 @@ export function CorrectionCard({ correction, isDismissing, onApply, onDismiss })
         </View>
       ))}
       {note ? <AppText>{t('moderation.correction.note', { note })}</AppText> : null}
-      <ActionRow actions={actions.filter(Boolean)} />
+      <ButtonRow size="small" actions={actions.filter(Boolean)} />
     </Card>
   );
 }

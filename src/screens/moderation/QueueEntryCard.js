@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { IconLabel } from '../../components/venue/IconLabel';
 import { ReportCard } from '../../components/venue/ReportCard';
 import { useStyles } from '../../theme';
 import { formatTimestamp } from '../../utils/format';
 import { DELETED_USER_ID } from '../../utils/reports';
 
-import { ActionRow } from './ActionRow';
 import { VenueLink } from './VenueLink';
 
 /**
@@ -69,7 +69,7 @@ export function QueueEntryCard({ entry, pendingAction, onAction, onSuspensionPre
           })}
         </AppText>
       )}
-      <ActionRow actions={actions.filter(Boolean)} />
+      <ButtonRow size="small" actions={actions.filter(Boolean)} />
       {report.userId !== DELETED_USER_ID && (
         <Button
           variant="text"

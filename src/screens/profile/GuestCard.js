@@ -5,15 +5,17 @@ import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../theme';
 
 export function GuestCard({ onSignIn }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <BrandMark size={56} />
+        {!isLargeText && <BrandMark size={56} />}
         <View style={styles.text}>
           <AppText variant="cardTitle">{t('profile.guest.title')}</AppText>
           <AppText variant="small" color="textMuted">

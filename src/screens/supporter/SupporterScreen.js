@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useUser } from '../../hooks/account';
 import { useOffer, useStoreStatus, useSupporterTransaction } from '../../hooks/supporter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { FREE_CUSTOM_LIST_LIMIT } from '../../offline/listOperations';
 import { OFFLINE_REPORT_LIMIT } from '../../offline/savedVenues';
 import { useServices } from '../../services/ServicesContext';
@@ -34,6 +35,7 @@ export function SupporterScreen({ route }) {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
   const styles = useStyles(createStyles);
+  const areActionsPinned = !useIsLargeText();
   const user = useUser();
   const offerQuery = useOffer();
   const storeStatus = useStoreStatus().data;
@@ -44,13 +46,13 @@ export function SupporterScreen({ route }) {
   const isPurchasePending = transaction.data === 'pending' || Boolean(storeStatus?.isPending);
   const notice = selectNotice({ user, transaction, isPurchasePending }, t);
 
-  // The buttons are fixed, so their result can be above the scrolled content.
+  // The buttons' result can be above the scrolled content.
   const scrollRef = useRef(null);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0 });
   }, [notice?.title, isSupporter]);
 
-  const footer = isSupporter ? (
+  const actions = isSupporter ? (
     <ManageActions managementUrl={storeStatus?.managementUrl} />
   ) : (
     <PurchaseActions
@@ -63,7 +65,7 @@ export function SupporterScreen({ route }) {
   return (
     <Screen
       header={<ScreenHeader leading="close" title={t('supporter.name')} />}
-      footer={footer}
+      footer={areActionsPinned && actions}
       scrollRef={scrollRef}
     >
       {notice && <Banner {...notice} />}
@@ -89,6 +91,7 @@ export function SupporterScreen({ route }) {
           />
         ))}
       </RowGroup>
+      {!areActionsPinned && actions}
       <Banner
         tone="green"
         icon="lock-open-variant-outline"

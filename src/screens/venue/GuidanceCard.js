@@ -9,13 +9,13 @@ import { IconTile } from '../../components/IconTile';
 import { CautionList } from '../../components/venue/CautionList';
 import { IconLabel } from '../../components/venue/IconLabel';
 import { InfoMeter } from '../../components/venue/InfoMeter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles, useTheme } from '../../theme';
 import { formatRelativeDay } from '../../utils/format';
 
 import { LevelExplanationSheet } from './LevelExplanationSheet';
 
 function getContributorSummary({ contributorCount: count, lastVisitDate }, t) {
-  if (count === 0) return t('venue.noContributors');
   return lastVisitDate
     ? t('venue.contributorsAndLastVisit', { count, when: formatRelativeDay(lastVisitDate) })
     : t('venue.contributors', { count });
@@ -25,10 +25,11 @@ export function GuidanceCard({ venue }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const tone = useTheme().guidance[venue.guidance];
+  const isLargeText = useIsLargeText();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <IconTile icon={tone.icon} tone={tone} />
         <View style={styles.text}>
           <AppText role="heading" variant="section" color={tone.color}>
@@ -50,9 +51,11 @@ export function GuidanceCard({ venue }) {
         />
       )}
       <View style={styles.footer}>
-        <AppText variant="caption" color="textMuted" style={styles.text}>
-          {getContributorSummary(venue, t)}
-        </AppText>
+        {venue.contributorCount > 0 && (
+          <AppText variant="caption" color="textMuted" style={styles.contributors}>
+            {getContributorSummary(venue, t)}
+          </AppText>
+        )}
         {venue.explanation && (
           <Button
             variant="text"
@@ -74,7 +77,8 @@ const createStyles = ({ colors, radius, sizes, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.ms, paddingBottom: 0 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-    text: { flex: 1 },
+    column: { gap: spacing.sm },
+    text: { flexShrink: 1 },
     cautions: {
       gap: spacing.sm,
       padding: spacing.ms,
@@ -84,9 +88,12 @@ const createStyles = ({ colors, radius, sizes, spacing }) =>
     footer: {
       flexDirection: 'row',
       alignItems: 'center',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
       minHeight: sizes.touchTarget,
       borderTopWidth: 1,
       borderTopColor: colors.divider,
     },
-    explanationButton: { maxWidth: '55%', marginEnd: -spacing.sm },
+    contributors: { flexShrink: 1, paddingVertical: spacing.sm },
+    explanationButton: { flexShrink: 1, marginHorizontal: -spacing.sm },
   });

@@ -11,6 +11,8 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { AddToListButton } from '../../components/lists/AddToListButton';
 import { SaveButton } from '../../components/lists/SaveButton';
 import { LastUpdated } from '../../components/offline/LastUpdated';
+import { Disclaimer } from '../../components/venue/Disclaimer';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveVenueUpdates } from '../../hooks/useLiveVenueUpdates';
 import { useMarkVenueSeen } from '../../hooks/venueChanges';
@@ -24,8 +26,8 @@ import { GuidanceCard } from './GuidanceCard';
 import { PracticesCard } from './PracticesCard';
 import { RecentReports } from './RecentReports';
 import { ShareButton } from './ShareButton';
+import { VenueActions } from './VenueActions';
 import { VenueFacts } from './VenueFacts';
-import { VenueFooter } from './VenueFooter';
 import { VenueHeading } from './VenueHeading';
 import { VenueNotices } from './VenueNotices';
 import { VenueSkeleton } from './VenueSkeleton';
@@ -38,6 +40,7 @@ export function VenueDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
+  const areActionsPinned = !useIsLargeText();
   const venueQuery = useVenue(venueId);
   const reportsQuery = useVenueReports(venueId);
   const { data: venue, error } = venueQuery;
@@ -70,6 +73,14 @@ export function VenueDetailScreen({ navigation, route }) {
     );
   };
 
+  const mainActions = venue && !venue.isClosed && <VenueActions venue={venue} />;
+  const footer = (
+    <>
+      <Disclaimer />
+      {areActionsPinned && mainActions}
+    </>
+  );
+
   const renderVenue = () => (
     <>
       <VenueHeading venue={venue} />
@@ -84,6 +95,7 @@ export function VenueDetailScreen({ navigation, route }) {
       )}
       {venue.reportCount > 0 && venue.tallies && <PracticesCard venue={venue} />}
       {venue.reportCount > 0 && !venue.tallies && !error && <SkeletonList count={3} />}
+      {!areActionsPinned && mainActions}
       <RecentReports
         venue={venue}
         query={reportsQuery}
@@ -96,7 +108,7 @@ export function VenueDetailScreen({ navigation, route }) {
     </>
   );
 
-  const actions = venue && (
+  const headerActions = venue && (
     <>
       <ShareButton venue={venue} />
       <AddToListButton venue={venue} />
@@ -108,9 +120,12 @@ export function VenueDetailScreen({ navigation, route }) {
       {venue && <GuidanceBackdrop level={venue.guidance} />}
       <Screen
         header={
-          <ScreenHeader title={isTitleScrolledAway ? venue?.name : undefined} actions={actions} />
+          <ScreenHeader
+            title={isTitleScrolledAway ? venue?.name : undefined}
+            actions={headerActions}
+          />
         }
-        footer={<VenueFooter venue={venue} />}
+        footer={footer}
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshVenue} />}
         onScroll={({ nativeEvent }) =>
           setIsTitleScrolledAway(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)

@@ -23,7 +23,7 @@ export function VenueNotices({ venueQuery, reportsQuery }) {
           message={t('venue.closed.message')}
         />
       )}
-      <OfflineBanner updatedAt={updatedAt} hasRefreshFailed={hasRefreshFailed} />
+      <OfflineBanner hideQueue updatedAt={updatedAt} hasRefreshFailed={hasRefreshFailed} />
       <QueuedReportNotice venueId={venue.id} />
     </>
   );

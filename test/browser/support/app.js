@@ -8,7 +8,7 @@ const ACTION_TIMEOUT_MS = 30_000;
 // A page that `setOffline` served has no loopback address, so it needs local network access.
 const PERMISSIONS = ['clipboard-read', 'clipboard-write', 'local-network-access'];
 
-function buildStorageState({ account, isOnboarded, language }) {
+function buildStorageState({ account, fontScale, isOnboarded, language }) {
   const settings = {
     languagePreference: language,
     hasCompletedOnboarding: isOnboarded,
@@ -16,6 +16,7 @@ function buildStorageState({ account, isOnboarded, language }) {
   };
   const values = {
     settings: JSON.stringify({ state: settings, version: 1 }),
+    'font-scale': String(fontScale),
     ...(account && {
       'session-token': account.token,
       'crumbwise:v1:user': JSON.stringify(account.user),
@@ -29,6 +30,7 @@ function buildStorageState({ account, isOnboarded, language }) {
  * @param {object} [options]
  * @param {object} [options.account] From `createAccount`; a guest if omitted.
  * @param {{lat: number, lng: number} | null} [options.position] null denies the permission.
+ * @param {number} [options.fontScale] The system text size, such as 2 for 200%.
  * @param {string} [options.path] A deep link's path, such as `/venues/ID`.
  * @param {(page: import('playwright-core').Page) => Promise<void>} [options.beforeLoad]
  */
@@ -38,6 +40,7 @@ async function openApp(browser, options = {}) {
     language = 'en',
     viewport = PHONE_VIEWPORT,
     deviceScaleFactor = 1,
+    fontScale = 1,
     reducedMotion,
   } = options;
   const context = await browser.newContext({
@@ -45,10 +48,11 @@ async function openApp(browser, options = {}) {
     deviceScaleFactor,
     reducedMotion,
     hasTouch: true,
+    isMobile: fontScale !== 1,
     locale: 'en-IE',
     permissions: position ? [...PERMISSIONS, 'geolocation'] : PERMISSIONS,
     geolocation: position ? { latitude: position.lat, longitude: position.lng } : undefined,
-    storageState: buildStorageState({ account, isOnboarded, language }),
+    storageState: buildStorageState({ account, fontScale, isOnboarded, language }),
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();

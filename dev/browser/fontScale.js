@@ -1,0 +1,19 @@
+import { Dimensions } from 'react-native';
+
+/**
+ * Stands in for the phone's text size setting, which react-native-web lacks. Chromium applies
+ * `text-size-adjust` only while it emulates a phone.
+ */
+export function applyFontScale(fontScale) {
+  const reportFontScale = () => Object.assign(Dimensions.get('window'), { fontScale });
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
+
+  // Icons and artwork are hidden from screen readers, and keep their size on a phone too.
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync(`
+    body { text-size-adjust: ${fontScale * 100}% }
+    [aria-hidden='true'] { text-size-adjust: 100% }
+  `);
+  document.adoptedStyleSheets.push(styleSheet);
+}
