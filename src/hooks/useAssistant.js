@@ -7,6 +7,8 @@ import { getCountryLanguage } from '../assistant/phrases';
 import { selectQuestions, TOPICS } from '../assistant/questions';
 import { selectDraft, useAssistantStore } from '../stores/assistant';
 
+import { useOriginCountry } from './useOriginCountry';
+
 /**
  * Returns the stored draft of a venue and its questions. The questions never wait for the network:
  * templates stand in until `POST /assist` responds, and remain if it fails. The format and the
@@ -20,7 +22,10 @@ export function useAssistant(venueId, venue) {
   const draft = useAssistantStore((state) => selectDraft(state, venueId));
   const updateDraft = useAssistantStore((state) => state.updateDraft);
 
-  const language = draft.language ?? (venue ? getCountryLanguage(venue.countryCode) : userLanguage);
+  const originCountryCode = useOriginCountry({ enabled: venueId === null });
+  const countryCode = venue?.countryCode ?? originCountryCode;
+  const language =
+    draft.language ?? (venue || countryCode ? getCountryLanguage(countryCode) : userLanguage);
   const topics = TOPICS.filter((topic) => draft.topics.includes(topic));
   const parameters = { topics, language, userLanguage };
 

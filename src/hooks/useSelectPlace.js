@@ -9,7 +9,8 @@ export function useSelectPlace() {
   const { i18n } = useTranslation();
   return (result) => {
     const description = describePlace(result, i18n.language);
-    const place = { lat: result.lat, lng: result.lng, label: description.title };
+    const { lat, lng, countryCode } = result;
+    const place = { lat, lng, countryCode, label: description.title };
     useLocationStore.getState().selectPlace(place);
     useRecentSearchesStore.getState().addSearch({ ...description, place });
   };

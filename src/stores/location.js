@@ -29,7 +29,7 @@ export const useLocationStore = create(
       status: 'unknown',
       /** @type {{lat: number, lng: number} | null} The last fix, which may be from an earlier run. */
       position: null,
-      /** @type {{lat: number, lng: number, label: string | null, selectedAt: number} | null} */
+      /** @type {{lat: number, lng: number, label: string | null, countryCode?: string, selectedAt: number} | null} */
       place: null,
 
       setStatus: (status) => set({ status }),
@@ -48,8 +48,10 @@ export const useLocationStore = create(
         })),
 
       /** A place without a `label` is an area of the map. */
-      selectPlace: ({ lat, lng, label = null }) =>
-        set({ place: { ...roundCoordinates({ lat, lng }), label, selectedAt: Date.now() } }),
+      selectPlace: ({ lat, lng, label = null, countryCode }) =>
+        set({
+          place: { ...roundCoordinates({ lat, lng }), label, countryCode, selectedAt: Date.now() },
+        }),
 
       clearPlace: () => set({ place: null }),
     }),

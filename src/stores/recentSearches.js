@@ -12,7 +12,7 @@ const MAX_RECENT_SEARCHES = 8;
  * @property {string} title
  * @property {string} subtitle
  * @property {string} [venueId]
- * @property {{lat: number, lng: number, label: string}} [place]
+ * @property {{lat: number, lng: number, label: string, countryCode?: string}} [place]
  */
 
 export const useRecentSearchesStore = create(
