@@ -4,7 +4,7 @@ import { requestCode, revokeToken, verifyCode } from '../api/auth';
 import { deleteMe, fetchMe, updateMe } from '../api/me';
 import { eraseAccountData } from '../offline/accountSync';
 import { useServices } from '../services/ServicesContext';
-import { eraseDeviceData, eraseDeviceHistory } from '../stores/deviceStores';
+import { eraseDeviceData } from '../stores/deviceStores';
 import { clearSession, getUserId, saveSession, saveUser, useSessionStore } from '../stores/session';
 
 /** @returns {import('../api/me').User | null} */
@@ -53,7 +53,6 @@ export function useSignOut() {
       // If the request fails, the token expires on the server; the device no longer holds it.
       revokeToken(useSessionStore.getState().token).catch(() => {});
       await clearSession(tokenStorage);
-      await eraseDeviceHistory();
     },
   });
 }

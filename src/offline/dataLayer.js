@@ -1,4 +1,5 @@
 import { configureApiClient } from '../api/client';
+import { eraseDeviceHistory } from '../stores/deviceStores';
 import { getSavedVenueIds, listsStore } from '../stores/lists';
 import { clearSession, getUserId, restoreSession, useSessionStore } from '../stores/session';
 
@@ -48,8 +49,12 @@ export async function startDataLayer({ apiUrl, tokenStorage, queryClient, onUplo
     if (session.isExpired) return;
     const isOtherAccountsCache = cacheOwnerId !== null && cacheOwnerId !== userId;
     cacheOwnerId = userId;
-    if (isOtherAccountsCache) cache.clear();
-    else queryClient.invalidateQueries();
+    if (isOtherAccountsCache) {
+      cache.clear();
+      eraseDeviceHistory();
+    } else {
+      queryClient.invalidateQueries();
+    }
   }
 
   restartSync(useSessionStore.getState());

@@ -5,6 +5,7 @@ import { waitForCacheWrite } from '../../../test/support/cache';
 import { buildReportSubmission, setUpDevice } from '../../../test/support/dataLayer';
 import { setUpTestServer } from '../../../test/support/testServer';
 import { addVenueToList, removeVenueFromList } from '../../hooks/lists';
+import { useRecentSearchesStore } from '../../stores/recentSearches';
 import { saveSession } from '../../stores/session';
 import { MAX_TOTAL_BYTES } from '../cachePolicy';
 import { useCacheStatus } from '../persistedCache';
@@ -79,6 +80,16 @@ test('empties the cache when another account signs in after a 401', async () => 
   await context.device.signIn(server.addUser());
 
   expect(getVenueState(venue)).toBeUndefined();
+});
+
+test('erases the recent searches when another account signs in after a 401', async () => {
+  useRecentSearchesStore.getState().addSearch({ key: 'rome', title: 'Rome', subtitle: 'Italy' });
+  server.expireSessions();
+  await context.device.synchronize();
+
+  await context.device.signIn(server.addUser());
+
+  expect(useRecentSearchesStore.getState().searches).toEqual([]);
 });
 
 test('does not restore the entries of another account', async () => {
