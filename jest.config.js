@@ -17,7 +17,8 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['**/*.test.js'],
+  // A file named *.android.test.js runs only under the Android preset.
+  testMatch: ['**/+([^.]).test.js', `**/*.${platform}.test.js`],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/server/', '<rootDir>/test/browser/'],
   modulePathIgnorePatterns: ['<rootDir>/server/.venv/'],
   transformIgnorePatterns: [
@@ -30,6 +31,7 @@ const createProject = (platform) => ({
     '\\.html$': '<rootDir>/test/support/htmlAsset.js',
   },
   setupFiles: [
+    '<rootDir>/test/support/hermes.js',
     'react-native-gesture-handler/jestSetup',
     '@testing-library/react-native/dont-cleanup-after-each',
   ],
@@ -38,5 +40,7 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core to the main process, which is idle.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
