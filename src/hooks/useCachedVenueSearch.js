@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { listCachedVenues } from '../offline/queryCache';
+import { listCachedVenues } from '../offline/cachedVenues';
 
 const RESULT_LIMIT = 20;
 

@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { subscribeToVenue } from '../api/liveUpdates';
-import { invalidateVenue } from '../offline/queryCache';
+import { invalidateVenue, invalidateVenueDetail } from '../offline/queryCache';
 import { useServices } from '../services/ServicesContext';
 
 import { useIsOnline } from './useIsOnline';
@@ -24,12 +24,18 @@ export function useLiveVenueUpdates(venueId) {
   const isOnline = useIsOnline();
   const isInBackground = useSyncExternalStore(subscribeToAppState, isAppInBackground);
   const isEnabled = Boolean(venueId) && isFocused && isOnline && !isInBackground;
+  const hasSubscribed = useRef(false);
 
   useEffect(() => {
     if (!isEnabled) return undefined;
     return subscribeToVenue({
       apiUrl,
       venueId,
+      onSubscribe: () => {
+        // The venue may have changed since the previous subscription ended.
+        if (hasSubscribed.current) invalidateVenueDetail(queryClient, venueId);
+        hasSubscribed.current = true;
+      },
       onChange: () => invalidateVenue(queryClient, venueId),
     });
   }, [apiUrl, isEnabled, queryClient, venueId]);

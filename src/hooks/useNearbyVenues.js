@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { searchVenues } from '../api/search';
 import { PERSIST_LATEST } from '../offline/cachePolicy';
+import { findLatestQuery, invalidateOutdatedDetails } from '../offline/cachedVenues';
 import { CURSOR_PAGINATION } from '../offline/pagination';
-import { findLatestQuery } from '../offline/queryCache';
 import { queryKeys } from '../offline/queryKeys';
 import { getDistanceMeters } from '../utils/coordinates';
 import { getAttributeParams } from '../utils/filters';
@@ -48,8 +48,11 @@ export function useNearbyVenues(origin, filters) {
     ...PERSIST_LATEST,
     // As a string, the filters match a prefix exactly and not as a subset.
     queryKey: [...NEARBY_KEY, JSON.stringify(filterParams), center],
-    queryFn: ({ pageParam, signal }) =>
-      searchVenues({ ...center, ...filterParams, cursor: pageParam }, signal),
+    queryFn: async ({ pageParam, signal }) => {
+      const page = await searchVenues({ ...center, ...filterParams, cursor: pageParam }, signal);
+      invalidateOutdatedDetails(queryClient, page.items);
+      return page;
+    },
     enabled: center !== null,
     refetchInterval: ({ state }) => getOpenStateRefreshDelay(flattenPages(state.data), Date.now()),
   });

@@ -6,6 +6,7 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 
 import { i18n } from '../../src/i18n';
 
+import { resetAppState } from './appState';
 import { setDeviceLocale } from './device';
 import { setDeviceLocation } from './location';
 import { resetStores } from './zustand';
@@ -44,6 +45,7 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(async () => {
   setDeviceLocale('en-GB');
   setDeviceLocation();
+  resetAppState();
   // The preset's native module resolves no local URI.
   jest.spyOn(Asset, 'loadAsync').mockResolvedValue([{ localUri: 'file:///map-page.html' }]);
   resetStores();

@@ -4,6 +4,7 @@ import { renderHook, waitFor } from '@testing-library/react-native';
 import { toVenueSummary } from '../../../test/server/fixtures';
 import { buildReportSubmission, setUpDevice } from '../../../test/support/dataLayer';
 import { setUpTestServer } from '../../../test/support/testServer';
+import { listCachedVenues } from '../../offline/cachedVenues';
 import { queryKeys } from '../../offline/queryKeys';
 import { useVenue } from '../venues';
 
@@ -17,11 +18,15 @@ function cacheSearchResult(venue) {
   context.device.queryClient.setQueryData(SEARCH_KEY, { pages: [{ items }], pageParams: [null] });
 }
 
+function cacheOldDetail(venue) {
+  context.device.queryClient.setQueryData(queryKeys.venue(venue.id), venue, { updatedAt: 1_000 });
+}
+
 function renderVenueHook(venueId) {
   const wrapper = ({ children }) => (
     <QueryClientProvider client={context.device.queryClient}>{children}</QueryClientProvider>
   );
-  return renderHook(() => ({ ...useVenue(venueId) }), { wrapper });
+  return renderHook(() => useVenue(venueId), { wrapper });
 }
 
 test('returns a venue from a search result before the server answers', async () => {
@@ -45,7 +50,7 @@ test('replaces a fresh search result with the detail', async () => {
 
 test('prefers the guidance of a search result that is newer than the cached detail', async () => {
   const venue = server.addVenue({ guidance: 'well_prepared' });
-  context.device.queryClient.setQueryData(queryKeys.venue(venue.id), venue, { updatedAt: 1_000 });
+  cacheOldDetail(venue);
   cacheSearchResult({ ...venue, guidance: 'higher_risk' });
   server.setAirplaneMode(true);
 
@@ -53,6 +58,37 @@ test('prefers the guidance of a search result that is newer than the cached deta
 
   await waitFor(() => expect(result.current.isError).toBe(true));
   expect(result.current.data.guidance).toBe('higher_risk');
+});
+
+test('does not explain the guidance of a newer search result with the old figures', async () => {
+  const venue = server.addVenue({ guidance: 'well_prepared' });
+  cacheOldDetail(venue);
+  cacheSearchResult({ ...venue, guidance: 'higher_risk' });
+  server.failNext('GET /venues/:id', 'hang');
+
+  const { result } = await renderVenueHook(venue.id);
+
+  expect(result.current.data.explanation).toBeUndefined();
+});
+
+test('prefers a refetched detail to a search result, also when it equals the cached one', async () => {
+  const venue = server.addVenue({ guidance: 'higher_risk' });
+  cacheOldDetail(venue);
+  cacheSearchResult({ ...venue, guidance: 'well_prepared' });
+
+  const { result } = await renderVenueHook(venue.id);
+
+  await waitFor(() => expect(result.current.data.guidance).toBe('higher_risk'));
+});
+
+test('the offline search takes the newest copy of a venue', () => {
+  const venue = server.addVenue({ guidance: 'well_prepared' });
+  cacheOldDetail(venue);
+  cacheSearchResult({ ...venue, guidance: 'higher_risk' });
+
+  const venues = listCachedVenues(context.device.queryClient);
+
+  expect(venues).toMatchObject([{ guidance: 'higher_risk' }]);
 });
 
 test('marks search results as stale after a report is sent', async () => {
