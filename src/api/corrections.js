@@ -1,10 +1,10 @@
-import { apiClient } from './client';
+import { apiClient, withToken } from './client';
 
 /** @typedef {import('./schema').components['schemas']['Correction']} Correction */
 
 /** @returns {Promise<Correction>} */
-export async function createCorrection(venueId, body) {
-  const response = await apiClient.post(`/venues/${venueId}/corrections`, body);
+export async function createCorrection(venueId, body, token) {
+  const response = await apiClient.post(`/venues/${venueId}/corrections`, body, withToken(token));
   return response.data;
 }
 

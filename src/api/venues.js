@@ -24,8 +24,17 @@ export async function lookUpVenues({ ids, reportLimit }) {
   return response.data.items;
 }
 
-/** @returns {Promise<VenueDetail>} */
+/**
+ * @returns {Promise<{venue: VenueDetail, isReplay: boolean}>} `isReplay` is true when the server
+ *   already held a venue with this `clientKey` and ignored the rest of `body`.
+ */
 export async function createVenue(body, token) {
   const response = await apiClient.post('/venues', body, withToken(token));
+  return { venue: response.data, isReplay: response.status === 200 };
+}
+
+/** @returns {Promise<VenueDetail>} */
+export async function updateVenue(venueId, changes, token) {
+  const response = await apiClient.patch(`/venues/${venueId}`, changes, withToken(token));
   return response.data;
 }

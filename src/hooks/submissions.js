@@ -80,7 +80,14 @@ function useSubmitForm(type, submissionKey, toSubmissionFields) {
       }
       const isRevised = hasEarlierAttempt.current;
       hasEarlierAttempt.current = true;
-      const submission = { key, type, isRevised, refusal: null, ...toSubmissionFields(values) };
+      const submission = {
+        key,
+        type,
+        isRevised,
+        revisionKey: randomUUID(),
+        refusal: null,
+        ...toSubmissionFields(values),
+      };
       return submitFromForm(submission, { userId: user.id, token, queryClient }, { wasQueued });
     },
     onSuccess: ({ status }) => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
 import { createCorrection } from '../api/corrections';
+import { useSessionStore } from '../stores/session';
 
 /** A retry of the same correction reuses its client key; an edited one gets a new key. */
 export function useSuggestCorrection(venueId) {
@@ -13,7 +14,8 @@ export function useSuggestCorrection(venueId) {
       if (lastAttempt.current?.content !== content) {
         lastAttempt.current = { content, clientKey: randomUUID() };
       }
-      return createCorrection(venueId, { ...correction, clientKey: lastAttempt.current.clientKey });
+      const body = { ...correction, clientKey: lastAttempt.current.clientKey };
+      return createCorrection(venueId, body, useSessionStore.getState().token);
     },
   });
 }

@@ -13,7 +13,7 @@ import { createPersistedCache } from './persistedCache';
  * @param {string} options.apiUrl
  * @param {object} options.tokenStorage
  * @param {import('@tanstack/react-query').QueryClient} options.queryClient
- * @param {(counts: {sentCount: number, refusedCount: number}) => void} options.onUploadProgress
+ * @param {(counts: import('./uploader').UploadCounts) => void} options.onUploadProgress
  * @returns {Promise<() => Promise<void>>} The function that stops it.
  */
 export async function startDataLayer({ apiUrl, tokenStorage, queryClient, onUploadProgress }) {

@@ -10,7 +10,8 @@ import { runUploadExclusively, uploadSubmission } from './uploader';
  *
  * @param {import('./submissionQueue').Submission} submission
  * @param {{userId: string, token: string, queryClient: object}} account
- * @returns {Promise<{status: 'sent', record: object} | {status: 'queued', submissionKey: string}>}
+ * @returns {Promise<({status: 'sent'} & import('./uploader').UploadResult)
+ *   | {status: 'queued', submissionKey: string}>}
  */
 export function submitFromForm(submission, account, { wasQueued }) {
   const { key } = submission;
@@ -23,7 +24,7 @@ export function submitFromForm(submission, account, { wasQueued }) {
     }
 
     try {
-      return { status: 'sent', record: await uploadSubmission(stored, account) };
+      return { status: 'sent', ...(await uploadSubmission(stored, account)) };
     } catch (error) {
       if (error.kind === 'refused' && !wasQueued) await removeSubmission(account.userId, key);
       throw error;

@@ -8,6 +8,7 @@ import { createAccountStore } from './accountStore';
  * @property {string} venueName
  * @property {string | null} queuedVenueKey The key of the queued venue that a report waits on.
  * @property {boolean} isRevised Whether an attempt may have delivered an earlier `payload`.
+ * @property {string} [revisionKey] Differs for each `payload`. It is the `clientKey` of a correction.
  * @property {{code?: string, message?: string} | null} refusal The error body of the server's refusal.
  */
 

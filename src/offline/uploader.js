@@ -1,5 +1,6 @@
+import { createCorrection } from '../api/corrections';
 import { createReport, updateReport } from '../api/reports';
-import { createVenue } from '../api/venues';
+import { createVenue, updateVenue } from '../api/venues';
 
 import { invalidateVenue } from './queryCache';
 import { queryKeys } from './queryKeys';
@@ -13,6 +14,14 @@ import {
   setRefusal,
 } from './submissionQueue';
 import { startSyncWorker } from './syncWorker';
+
+/**
+ * @typedef {object} UploadResult
+ * @property {object} record The created report or venue.
+ * @property {boolean} isEditProposed Whether an edit went to the moderators and is not in `record`.
+ *
+ * @typedef {{sentCount: number, refusedCount: number, proposedCount: number}} UploadCounts
+ */
 
 // Keys of the submissions that an open form sends itself. The background upload skips them.
 const heldKeys = new Set();
@@ -36,15 +45,33 @@ async function uploadReport({ key, payload, isRevised }, { userId, token, queryC
   }
   await removeSubmission(userId, key);
   invalidateVenue(queryClient, report.venueId);
-  return report;
+  return { record: report, isEditProposed: false };
 }
 
-async function uploadVenue({ key, payload }, { userId, token, queryClient }) {
-  const venue = await createVenue({ ...payload, clientKey: key }, token);
-  await resolveQueuedVenue(userId, key, venue);
-  invalidateVenue(queryClient, venue.id);
-  queryClient.setQueryData(queryKeys.venue(venue.id), venue);
-  return venue;
+/** Edits a delivered venue, or proposes the edit as a correction if its author no longer may. */
+async function reviseVenue(venue, { key, revisionKey = key, payload }, token) {
+  const { osmId, ...changes } = payload;
+  try {
+    return { record: await updateVenue(venue.id, changes, token), isEditProposed: false };
+  } catch (error) {
+    if (error.code !== 'forbidden') throw error;
+    const correction = { clientKey: revisionKey, kind: 'wrong_details', changes };
+    await createCorrection(venue.id, correction, token);
+    return { record: venue, isEditProposed: true };
+  }
+}
+
+async function uploadVenue(submission, { userId, token, queryClient }) {
+  const { key, payload, isRevised } = submission;
+  const { venue, isReplay } = await createVenue({ ...payload, clientKey: key }, token);
+  const { record, isEditProposed } =
+    isReplay && isRevised
+      ? await reviseVenue(venue, submission, token)
+      : { record: venue, isEditProposed: false };
+  await resolveQueuedVenue(userId, key, record);
+  invalidateVenue(queryClient, record.id);
+  queryClient.setQueryData(queryKeys.venue(record.id), record);
+  return { record, isEditProposed };
 }
 
 /**
@@ -52,7 +79,7 @@ async function uploadVenue({ key, payload }, { userId, token, queryClient }) {
  *
  * @param {import('./submissionQueue').Submission} submission
  * @param {{userId: string, token: string, queryClient: object}} account
- * @returns {Promise<object>} The created report or venue.
+ * @returns {Promise<UploadResult>}
  */
 export async function uploadSubmission(submission, account) {
   try {
@@ -71,9 +98,8 @@ export async function uploadSubmission(submission, account) {
 
 async function uploadIfReady(key, account) {
   const submission = await readSubmission(account.userId, key);
-  if (!submission || !isSendable(submission) || heldKeys.has(key)) return false;
-  await uploadSubmission(submission, account);
-  return true;
+  if (!submission || !isSendable(submission) || heldKeys.has(key)) return null;
+  return uploadSubmission(submission, account);
 }
 
 /**
@@ -81,18 +107,20 @@ async function uploadIfReady(key, account) {
  *
  * @param {object} options
  * @param {{userId: string, token: string, queryClient: object}} options.account
- * @param {(counts: {sentCount: number, refusedCount: number}) => void} options.onProgress
+ * @param {(counts: UploadCounts) => void} options.onProgress
  */
 export function startUploader({ account, onProgress }) {
   return startSyncWorker(async (signal) => {
     const { submissions } = await queueStore.read(account.userId);
-    const counts = { sentCount: 0, refusedCount: 0 };
+    const counts = { sentCount: 0, refusedCount: 0, proposedCount: 0 };
     let failure = null;
 
     for (const { key } of submissions) {
       if (signal.aborted) return;
       try {
-        if (await runUploadExclusively(() => uploadIfReady(key, account))) counts.sentCount += 1;
+        const result = await runUploadExclusively(() => uploadIfReady(key, account));
+        if (result) counts.sentCount += 1;
+        if (result?.isEditProposed) counts.proposedCount += 1;
       } catch (error) {
         if (error.kind === 'refused') {
           if (error.code !== 'report_deleted') counts.refusedCount += 1;

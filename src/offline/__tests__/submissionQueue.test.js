@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import {
@@ -143,6 +145,72 @@ test('survives a sign-out and a restart', async () => {
   await reconnect();
 
   expect(server.state.reports).toMatchObject([{ userId: context.user.id }]);
+});
+
+describe('a venue that is edited after a lost response', () => {
+  let submission;
+  let deliveredVenue;
+
+  const renameVenue = (name) => ({
+    ...submission,
+    payload: { ...submission.payload, name },
+    isRevised: true,
+    revisionKey: randomUUID(),
+  });
+
+  beforeEach(async () => {
+    submission = buildVenueSubmission({ name: 'Qeued Cafe' });
+    submission.payload.osmId = 'node/1';
+    server.failNext('POST /venues', 'lostResponse');
+    await expect(device.submit(submission)).rejects.toMatchObject({ kind: 'network' });
+    deliveredVenue = server.state.venues.at(-1);
+  });
+
+  test('takes the edit', async () => {
+    await queueOffline(renameVenue('Queued Cafe'));
+
+    await reconnect();
+
+    expect(server.state.venues).toMatchObject([venue, { name: 'Queued Cafe' }]);
+  });
+
+  test('stays in the queue if the edit is refused', async () => {
+    await queueOffline(renameVenue(venue.name));
+
+    await reconnect();
+
+    expect(device.getSubmissions()).toMatchObject([{ refusal: { code: 'duplicate_venue' } }]);
+  });
+
+  test('gets the edit as a correction once another diner has reported on it', async () => {
+    server.addReport({ venueId: deliveredVenue.id });
+
+    const result = await device.submit(renameVenue('Queued Cafe'));
+
+    expect(result.isEditProposed).toBe(true);
+    expect(server.state.corrections).toMatchObject([{ changes: { name: 'Queued Cafe' } }]);
+  });
+
+  test('gets one correction when its response is lost as well', async () => {
+    server.addReport({ venueId: deliveredVenue.id });
+    server.failNext('POST /venues/:id/corrections', 'lostResponse');
+    await expect(device.submit(renameVenue('Queued Cafe'))).rejects.toThrow();
+
+    await device.synchronize();
+
+    expect(device.getSubmissions()).toEqual([]);
+    expect(server.state.corrections).toHaveLength(1);
+  });
+
+  test('gets a second correction for a second edit', async () => {
+    server.addReport({ venueId: deliveredVenue.id });
+    server.failNext('POST /venues/:id/corrections', 'lostResponse');
+    await expect(device.submit(renameVenue('Queued Cafe'))).rejects.toThrow();
+
+    await device.submit(renameVenue('Queued Bakery'));
+
+    expect(server.state.corrections.at(-1).changes.name).toBe('Queued Bakery');
+  });
 });
 
 describe('a report on a queued venue', () => {

@@ -9,13 +9,17 @@ export function registerRoutes(router, state) {
   router.post('/venues/:id/corrections', (request, response) => {
     requireUser(request);
     const { clientKey, duplicateOfId, ...fields } = request.body;
+    const existingId = state.recordIdsByClientKey.get(`correction:${clientKey}`);
+    if (existingId) return response.json(findById(state.corrections, existingId));
+
     const correction = buildCorrection({
       ...fields,
       venue: findVenue(request.params.id),
       duplicateOf: duplicateOfId ? findVenue(duplicateOfId) : null,
     });
     state.corrections.push(correction);
-    response.status(201).json(correction);
+    state.recordIdsByClientKey.set(`correction:${clientKey}`, correction.id);
+    return response.status(201).json(correction);
   });
 
   router.get('/moderation/corrections', (request, response) => {

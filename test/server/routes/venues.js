@@ -29,6 +29,17 @@ export function registerRoutes(router, state) {
     return response.status(201).json(venue);
   });
 
+  router.patch('/venues/:id', (request, response) => {
+    const user = requireUser(request);
+    const venue = findById(state.venues, request.params.id);
+    const hasOtherReporter = state.reports.some(
+      (report) => report.venueId === venue.id && report.userId !== user.id,
+    );
+    if (venue.createdBy !== user.id || hasOtherReporter) throw new HttpError(403, 'forbidden');
+    if (request.body.name !== venue.name) rejectDuplicate(state, request.body.name);
+    response.json(Object.assign(venue, request.body));
+  });
+
   router.post('/venues/lookup', ({ body }, response) => {
     const items = state.venues
       .filter(({ id }) => body.ids.includes(id))
