@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
+import { ListRow } from '../../components/ListRow';
 import { PlaceList } from '../../components/PlaceList';
+import { RowGroup } from '../../components/RowGroup';
 import { SkeletonList } from '../../components/SkeletonList';
 import { VenueCard } from '../../components/venue/VenueCard';
 import { getErrorMessage } from '../../utils/errors';
@@ -16,13 +18,14 @@ const MAX_PLACES_BESIDE_VENUES = 3;
 const MAX_VENUES_ABOVE_NAMED_PLACE = 2;
 
 /** @param {{search: ReturnType<typeof import('./useCombinedSearch').useCombinedSearch>}} props */
-export function SearchResults({ search, onPlacePress, onVenuePress }) {
+export function SearchResults({ search, onFilterPress, onPlacePress, onVenuePress }) {
   const { t } = useTranslation();
   const [showsHiddenVenues, setShowsHiddenVenues] = useState(false);
-  const { venues, hiddenVenues, places, isPlaceQuery, isSettled, error, retry } = search;
+  const { venues, hiddenVenues, places, filterSuggestions, isPlaceQuery, isSettled, error, retry } =
+    search;
   const hasVenues = venues.length + hiddenVenues.length > 0;
 
-  if (!hasVenues && places.length === 0) {
+  if (!hasVenues && places.length + filterSuggestions.length === 0) {
     if (!isSettled) return <SkeletonList />;
     if (error) return <ErrorState message={getErrorMessage(error, t)} onRetry={retry} />;
     return <NoSearchResults query={search.query} hasOrigin={search.hasOrigin} />;
@@ -56,6 +59,19 @@ export function SearchResults({ search, onPlacePress, onVenuePress }) {
           message={t('discover.search.partialFailure')}
           onPress={retry}
         />
+      )}
+      {filterSuggestions.length > 0 && (
+        <RowGroup title={t('discover.search.filters')}>
+          {filterSuggestions.map((suggestion) => (
+            <ListRow
+              key={suggestion.value}
+              icon="silverware-fork-knife"
+              tone="green"
+              title={suggestion.label}
+              onPress={() => onFilterPress(suggestion)}
+            />
+          ))}
+        </RowGroup>
       )}
       {showsPlacesFirst && placeGroup}
       {renderVenueGroup(t('discover.search.venues'), venues)}

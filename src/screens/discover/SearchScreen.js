@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useSelectPlace } from '../../hooks/useSelectPlace';
+import { useFiltersStore } from '../../stores/filters';
 import { useLocationStore } from '../../stores/location';
 import { useRecentSearchesStore } from '../../stores/recentSearches';
 import { useStyles } from '../../theme';
@@ -22,8 +23,14 @@ export function SearchScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const selectPlace = useSelectPlace();
   const { searches, addSearch, clearSearches } = useRecentSearchesStore();
+  const updateFilters = useFiltersStore((state) => state.updateFilters);
   const [text, setText] = useState('');
   const search = useCombinedSearch(text);
+
+  function handleFilterPress({ name, value }) {
+    updateFilters({ [name]: [value] });
+    navigation.goBack();
+  }
 
   function handlePlacePress(place) {
     selectPlace(place);
@@ -55,6 +62,7 @@ export function SearchScreen({ navigation }) {
       return (
         <SearchResults
           search={search}
+          onFilterPress={handleFilterPress}
           onPlacePress={handlePlacePress}
           onVenuePress={handleVenuePress}
         />

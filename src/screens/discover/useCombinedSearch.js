@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
@@ -5,8 +7,11 @@ import { useVenueSearch } from '../../hooks/useVenueSearch';
 import { useFiltersStore } from '../../stores/filters';
 import { isExactPlaceMatch } from '../../utils/places';
 
-/** Searches venues and places for `text` as it is typed. */
+import { findFilterSuggestions } from './filterSuggestions';
+
+/** Searches venues, places and filters for `text` as it is typed. */
 export function useCombinedSearch(text) {
+  const { t, i18n } = useTranslation();
   const query = useDebouncedValue(text.trim());
   const hasOrigin = useSearchOrigin() !== null;
   const filters = useFiltersStore((state) => state.filters);
@@ -31,6 +36,7 @@ export function useCombinedSearch(text) {
     hasOrigin,
     venues,
     places,
+    filterSuggestions: hasOrigin ? findFilterSuggestions(query, t, i18n.language) : [],
     hiddenVenues: hasHiddenVenues ? unfilteredSearch.venues : [],
     isPlaceQuery: places.length > 0 && isExactPlaceMatch(places[0], query),
     isSettled:

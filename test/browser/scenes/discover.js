@@ -132,6 +132,7 @@ module.exports = [
   },
   { name: 'search-start', show: (openApp) => searchFor(openApp, '') },
   { name: 'search-results', isMain: true, show: (openApp) => searchFor(openApp, 'forno') },
+  { name: 'search-cuisine', show: (openApp) => searchFor(openApp, 'pizza') },
   { name: 'search-no-results', show: (openApp) => searchFor(openApp, 'zzqqzz') },
   {
     name: 'search-error',

@@ -34,6 +34,16 @@ test('groups the results into venues and places', async () => {
   expect(findAccessibilityProblems()).toEqual([]);
 });
 
+test('a cuisine typed in any case becomes a filter', async () => {
+  await renderApp({ server });
+  await searchFor('PIZ');
+
+  await pressButton('Pizza');
+
+  await pressButton('Filters, 1 active');
+  expect(await screen.findByRole('checkbox', { name: 'Pizza' })).toBeChecked();
+});
+
 test('a place shows its region and country', async () => {
   await renderApp({ server });
 
