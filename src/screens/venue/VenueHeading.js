@@ -7,7 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import { PageTitle } from '../../components/PageTitle';
 import { OpenStatus } from '../../components/venue/OpenStatus';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
-import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { useLocationStore } from '../../stores/location';
 import { useStyles, useTheme } from '../../theme';
 import { getDistanceMeters } from '../../utils/coordinates';
 import { formatDistance } from '../../utils/format';
@@ -24,8 +24,9 @@ export function VenueHeading({ venue }) {
   const { colors, isRtl } = useTheme();
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrowLayout();
-  const origin = useSearchOrigin();
-  const distance = origin && preventWrapping(formatDistance(getDistanceMeters(origin, venue)));
+  // From the diner, and never from a searched place, which this screen does not name.
+  const position = useLocationStore((state) => state.position);
+  const distance = position && preventWrapping(formatDistance(getDistanceMeters(position, venue)));
   const links = [
     { label: t('venue.directions'), icon: 'directions', url: getDirectionsUrl(venue) },
     venue.phone && { label: t('venue.call'), icon: 'phone-outline', url: getPhoneUrl(venue.phone) },

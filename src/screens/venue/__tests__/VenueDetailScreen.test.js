@@ -9,6 +9,7 @@ import { renderVenueDetail } from '../../../../test/support/contributions';
 import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
+import { useLocationStore } from '../../../stores/location';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
@@ -37,6 +38,17 @@ test('says so when only the reports fail to refresh', async () => {
   await act(() => scrollView.props.refreshControl.props.onRefresh());
 
   expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
+});
+
+test('measures the distance from the diner, not from a searched place', async () => {
+  const venue = await renderVenue();
+
+  await act(() => {
+    useLocationStore.getState().setPosition({ lat: venue.lat + 0.018, lng: venue.lng });
+    useLocationStore.getState().selectPlace({ ...venue, label: 'Helsinki' });
+  });
+
+  expect(screen.getByText(/· 2(\.0)?\skm/)).toBeOnTheScreen();
 });
 
 test('shows the cautions beside the level', async () => {
