@@ -29,10 +29,6 @@ export function countAttributeFilters(filters) {
   return Object.values(getAttributeParams(filters)).flat().length;
 }
 
-export function countActiveFilters(filters) {
-  return countAttributeFilters(filters) + (filters.radius === DEFAULT_FILTERS.radius ? 0 : 1);
-}
-
 /** Returns the next radius that is at least four times as wide, or null at the maximum. */
 export function getWiderRadius(radius) {
   if (radius >= MAX_RADIUS_KM) return null;

@@ -6,17 +6,17 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { useFiltersStore } from '../../stores/filters';
 import { useStyles } from '../../theme';
-import { countActiveFilters } from '../../utils/filters';
+import { countAttributeFilters } from '../../utils/filters';
 import { formatNumber } from '../../utils/format';
 
 const BADGE_SIZE = 18;
 
-/** Opens Filters, and shows how many are active. */
+/** Opens Filters, and shows how many are active. The sheet's header shows the radius. */
 export function FilterButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const count = useFiltersStore((state) => countActiveFilters(state.filters));
+  const count = useFiltersStore((state) => countAttributeFilters(state.filters));
   return (
     <View>
       <IconButton

@@ -1,11 +1,11 @@
-import { countActiveFilters, DEFAULT_FILTERS, getWiderRadius } from '../filters';
+import { countAttributeFilters, DEFAULT_FILTERS, getWiderRadius } from '../filters';
 
 test.each([
   [{}, 0],
-  [{ radius: 10 }, 1],
+  [{ radius: 10 }, 0],
   [{ cuisine: ['italian', 'thai'], openNow: true, minGuidance: 'dedicated' }, 4],
 ])('%j counts as %d active filters', (changes, expected) => {
-  expect(countActiveFilters({ ...DEFAULT_FILTERS, ...changes })).toBe(expected);
+  expect(countAttributeFilters({ ...DEFAULT_FILTERS, ...changes })).toBe(expected);
 });
 
 test.each([
