@@ -52,10 +52,14 @@ export function ResultsSheet({
     [onListViewChange],
   );
 
+  // A newly chosen place shows the map. The sheet finds its positions only once it is laid out.
   const chosenPlace = origin?.source === 'place' ? origin : null;
+  const shownPlaceRef = useRef(chosenPlace);
   useEffect(() => {
+    if (!layout.isLaidOut || chosenPlace === shownPlaceRef.current) return;
+    shownPlaceRef.current = chosenPlace;
     if (chosenPlace) sheetRef.current?.snapToIndex(MAP_VIEW_INDEX);
-  }, [chosenPlace]);
+  }, [chosenPlace, layout.isLaidOut]);
 
   useFocusEffect(
     useCallback(() => {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarInset } from '../../hooks/useTabBarInset';
@@ -14,9 +15,13 @@ const MESSAGE_HEIGHT = 164;
 
 function useMeasuredHeight(initialHeight) {
   const [height, setHeight] = useState(initialHeight);
-  // A hidden tab can report a height of 0.
-  const onLayout = ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height);
-  return [height, onLayout];
+  const [isLaidOut, setIsLaidOut] = useState(true);
+  // A hidden screen can report a height of 0.
+  function onLayout({ nativeEvent: { layout } }) {
+    setIsLaidOut(layout.height > 0);
+    if (layout.height > 0) setHeight(layout.height);
+  }
+  return [height, onLayout, isLaidOut];
 }
 
 /**
@@ -25,7 +30,8 @@ function useMeasuredHeight(initialHeight) {
  */
 export function useDiscoverLayout(hasMessage) {
   const tabBarInset = useTabBarInset();
-  const [screenHeight, onScreenLayout] = useMeasuredHeight(useSafeAreaFrame().height);
+  const { fontScale } = useWindowDimensions();
+  const [screenHeight, onScreenLayout, isLaidOut] = useMeasuredHeight(useSafeAreaFrame().height);
   const [toolbarHeight, onToolbarLayout] = useMeasuredHeight(
     useSafeAreaInsets().top + TOOLBAR_HEIGHT,
   );
@@ -35,10 +41,13 @@ export function useDiscoverLayout(hasMessage) {
   const emptySheetHeight = sheetHeaderHeight + tabBarInset;
   const preferredHeight = Math.max(
     screenHeight * MAP_VIEW_SHEET_RATIO,
-    emptySheetHeight + (hasMessage ? MESSAGE_HEIGHT : 0),
+    emptySheetHeight + (hasMessage ? MESSAGE_HEIGHT * fontScale : 0),
   );
-  const mapViewHeight = Math.round(Math.min(preferredHeight, listViewHeight - MIN_MAP_HEIGHT));
+  const mapViewHeight = Math.round(
+    Math.min(preferredHeight, listViewHeight - MIN_MAP_HEIGHT * fontScale),
+  );
   return {
+    isLaidOut,
     screenHeight,
     toolbarHeight,
     sheetHeaderHeight,
