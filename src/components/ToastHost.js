@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useStyles, useTheme } from '../theme';
 
 import { AppText } from './AppText';
@@ -16,6 +17,7 @@ const TILES = {
 
 function ToastCard({ type, text1, props, hide, isVisible }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { action } = props ?? {};
   // The library keeps a hidden toast mounted off screen, where a screen reader would find it.
   if (!isVisible) return null;
@@ -27,7 +29,7 @@ function ToastCard({ type, text1, props, hide, isVisible }) {
   return (
     <View style={styles.card}>
       <IconTile round size={32} {...TILES[type]} />
-      <AppText variant="chip" style={styles.message}>
+      <AppText variant="chip" style={[styles.message, isLargeText && styles.fullWidthMessage]}>
         {text1}
       </AppText>
       {action && <Button variant="text" size="small" label={action.label} onPress={runAction} />}
@@ -50,9 +52,12 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
   StyleSheet.create({
     card: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
+      justifyContent: 'flex-end',
       alignSelf: 'stretch',
-      gap: spacing.ms,
+      columnGap: spacing.ms,
+      alignContent: 'center',
       minHeight: sizes.control + spacing.sm,
       marginHorizontal: spacing.gutter,
       paddingHorizontal: spacing.ms,
@@ -63,5 +68,7 @@ const createStyles = ({ colors, radius, shadows, sizes, spacing }) =>
       backgroundColor: colors.surface,
       ...shadows.floating,
     },
-    message: { flex: 1 },
+    message: { flexGrow: 1, flexBasis: 0 },
+    // Leaves room for the icon alone, which moves the action to a row of its own.
+    fullWidthMessage: { flexBasis: '75%' },
   });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useStyles } from '../../theme';
 import { formatDistance } from '../../utils/format';
@@ -24,6 +25,7 @@ export function VenueCard({ venue, footer, style, ...pressableProps }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isNarrow = useIsNarrowLayout();
+  const nameLineLimit = useIsLargeText() ? 4 : 2;
   const [cuisine] = venue.cuisines;
   const typeLabel = cuisine
     ? getCuisineLabel(cuisine, t)
@@ -37,7 +39,7 @@ export function VenueCard({ venue, footer, style, ...pressableProps }) {
         )}
         <View style={styles.text}>
           <View style={styles.titleRow}>
-            <AppText variant="cardTitle" numberOfLines={2} style={styles.name}>
+            <AppText variant="cardTitle" numberOfLines={nameLineLimit} style={styles.name}>
               {venue.name}
             </AppText>
             {venue.distanceMeters !== undefined && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../theme';
 
 import { Avatar } from './Avatar';
@@ -12,9 +13,10 @@ import { Avatar } from './Avatar';
 export function AccountCard({ user, onEditName }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <Avatar name={user.displayName} />
+      {!isLargeText && <Avatar name={user.displayName} />}
       <View style={styles.text}>
         <AppText variant="section">{user.displayName ?? t('guidance.report.anonymous')}</AppText>
         <AppText variant="small" color="textMuted" numberOfLines={1} ellipsizeMode="middle">

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -11,32 +12,37 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonList } from '../../components/SkeletonList';
 import { useUser } from '../../hooks/account';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/blocks';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useStyles } from '../../theme';
 import { getErrorMessage, showErrorToast } from '../../utils/errors';
 
 function BlockedContributorRow({ contributor: { userId, displayName } }) {
   const { t } = useTranslation();
   const { mutate, isPending } = useUnblockUser();
+  const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const name = displayName ?? t('guidance.report.anonymous');
 
   function unblockUser() {
     mutate(userId, { onError: (error) => showErrorToast(error, unblockUser) });
   }
 
-  return (
-    <ListRow
-      icon="account-outline"
-      title={name}
-      trailing={
-        <Button
-          variant="outline"
-          size="small"
-          label={t('profile.blocked.unblock')}
-          aria-label={t('profile.blocked.unblockName', { name })}
-          loading={isPending}
-          onPress={unblockUser}
-        />
-      }
+  const unblockButton = (
+    <Button
+      variant="outline"
+      size="small"
+      label={t('profile.blocked.unblock')}
+      aria-label={t('profile.blocked.unblockName', { name })}
+      loading={isPending}
+      onPress={unblockUser}
     />
+  );
+  if (!isLargeText) return <ListRow icon="account-outline" title={name} trailing={unblockButton} />;
+  return (
+    <View style={styles.stackedRow}>
+      <AppText variant="bodyStrong">{name}</AppText>
+      {unblockButton}
+    </View>
   );
 }
 
@@ -92,3 +98,8 @@ export function BlockedContributorsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    stackedRow: { alignItems: 'flex-start', gap: spacing.sm, padding: spacing.md },
+  });

@@ -15,6 +15,8 @@ import { formatRelativeDay } from '../../utils/format';
 
 import { LevelExplanationSheet } from './LevelExplanationSheet';
 
+const COMPACT_ICON_SIZE = 32;
+
 function getContributorSummary({ contributorCount: count, lastVisitDate }, t) {
   return lastVisitDate
     ? t('venue.contributorsAndLastVisit', { count, when: formatRelativeDay(lastVisitDate) })
@@ -27,15 +29,16 @@ export function GuidanceCard({ venue }) {
   const tone = useTheme().guidance[venue.guidance];
   const isLargeText = useIsLargeText();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  const infoMeter = <InfoMeter showLevel venue={venue} />;
   return (
     <Card style={styles.card}>
-      <View style={isLargeText ? styles.column : styles.row}>
-        <IconTile icon={tone.icon} tone={tone} />
+      <View style={styles.row}>
+        <IconTile icon={tone.icon} tone={tone} size={isLargeText ? COMPACT_ICON_SIZE : undefined} />
         <View style={styles.text}>
           <AppText role="heading" variant="section" color={tone.color}>
             {t(`guidance.level.${venue.guidance}`)}
           </AppText>
-          <InfoMeter showLevel venue={venue} />
+          {!isLargeText && infoMeter}
         </View>
       </View>
       {venue.cautions.length > 0 && (
@@ -43,6 +46,8 @@ export function GuidanceCard({ venue }) {
           <CautionList cautions={venue.cautions} />
         </View>
       )}
+      {/* The cautions come first where little of the card fits on the screen. */}
+      {isLargeText && infoMeter}
       {venue.underReviewCount > 0 && (
         <IconLabel
           icon="flag-outline"
@@ -77,7 +82,6 @@ const createStyles = ({ colors, radius, sizes, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.ms, paddingBottom: 0 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-    column: { gap: spacing.sm },
     text: { flexShrink: 1 },
     cautions: {
       gap: spacing.sm,

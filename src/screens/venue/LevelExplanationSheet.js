@@ -41,12 +41,14 @@ export function LevelExplanationSheet({ venue, onClose }) {
             ]}
           >
             <Icon name={guidance[level].icon} size={20} color={guidance[level].color} />
-            <AppText variant="chip" color={guidance[level].color} style={styles.text}>
-              {t(`guidance.level.${level}`)}
-            </AppText>
-            <AppText variant="small" align="end" style={styles.threshold}>
-              {t(`venue.why.threshold.${level}`)}
-            </AppText>
+            <View style={styles.levelText}>
+              <AppText variant="chip" color={guidance[level].color} style={styles.label}>
+                {t(`guidance.level.${level}`)}
+              </AppText>
+              <AppText variant="small" style={styles.label}>
+                {t(`venue.why.threshold.${level}`)}
+              </AppText>
+            </View>
           </View>
         ))}
       </View>
@@ -58,8 +60,14 @@ const createStyles = ({ colors, radius, spacing }) =>
   StyleSheet.create({
     reason: { flexDirection: 'row', gap: spacing.ms },
     reasonText: { flex: 1, paddingTop: spacing.xs },
-    text: { flex: 1 },
-    threshold: { maxWidth: '45%' },
+    levelText: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
+    label: { flexShrink: 1 },
     scale: { padding: spacing.sm, borderRadius: radius.card, backgroundColor: colors.background },
     scaleTitle: { padding: spacing.sm },
     level: {

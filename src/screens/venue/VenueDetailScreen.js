@@ -40,7 +40,7 @@ export function VenueDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
-  const areActionsPinned = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   const venueQuery = useVenue(venueId);
   const reportsQuery = useVenueReports(venueId);
   const { data: venue, error } = venueQuery;
@@ -77,7 +77,7 @@ export function VenueDetailScreen({ navigation, route }) {
   const footer = (
     <>
       <Disclaimer />
-      {areActionsPinned && mainActions}
+      {!isLargeText && mainActions}
     </>
   );
 
@@ -95,7 +95,7 @@ export function VenueDetailScreen({ navigation, route }) {
       )}
       {venue.reportCount > 0 && venue.tallies && <PracticesCard venue={venue} />}
       {venue.reportCount > 0 && !venue.tallies && !error && <SkeletonList count={3} />}
-      {!areActionsPinned && mainActions}
+      {isLargeText && mainActions}
       <RecentReports
         venue={venue}
         query={reportsQuery}
@@ -108,6 +108,8 @@ export function VenueDetailScreen({ navigation, route }) {
     </>
   );
 
+  // Beside three actions, a large title would have room for one word.
+  const headerTitle = isTitleScrolledAway && !isLargeText ? venue?.name : undefined;
   const headerActions = venue && (
     <>
       <ShareButton venue={venue} />
@@ -119,12 +121,7 @@ export function VenueDetailScreen({ navigation, route }) {
     <View style={styles.background}>
       {venue && <GuidanceBackdrop level={venue.guidance} />}
       <Screen
-        header={
-          <ScreenHeader
-            title={isTitleScrolledAway ? venue?.name : undefined}
-            actions={headerActions}
-          />
-        }
+        header={<ScreenHeader title={headerTitle} actions={headerActions} />}
         footer={footer}
         refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshVenue} />}
         onScroll={({ nativeEvent }) =>

@@ -27,4 +27,7 @@ export function WeekHours({ weekHours }) {
 }
 
 const createStyles = ({ spacing }) =>
-  StyleSheet.create({ day: { flexDirection: 'row', gap: spacing.md }, intervals: { flex: 1 } });
+  StyleSheet.create({
+    day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+    intervals: { flexGrow: 1, flexShrink: 1 },
+  });
