@@ -42,5 +42,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The default leaves one core to the main process, which is idle.
   maxWorkers: '100%',
+  // A worker holds about 1.5 GB, and a busy machine can exceed the default of 500 ms to end it.
+  workerGracefulExitTimeout: 5_000,
   testTimeout: 60_000,
 };
