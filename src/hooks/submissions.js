@@ -62,7 +62,7 @@ function useSubmitForm(type, submissionKey, toSubmissionFields) {
   const queryClient = useQueryClient();
   const [key] = useState(() => submissionKey ?? randomUUID());
   const wasQueued = Boolean(submissionKey);
-  const hasEarlierAttempt = useRef(wasQueued);
+  const lastAttemptUserId = useRef(null);
   const isStored = Boolean(useSubmission(key));
 
   useEffect(() => {
@@ -71,15 +71,20 @@ function useSubmitForm(type, submissionKey, toSubmissionFields) {
   }, [key]);
 
   const { mutateAsync, isPending } = useMutation({
-    mutationFn: (values) => {
+    mutationFn: async (values) => {
       const { user, token } = useSessionStore.getState();
       if (!user) {
         // The session expired under the form, and sign-in was dismissed.
         useSessionStore.setState({ isExpired: true });
         throw new ApiError({ kind: 'unauthorized' });
       }
-      const isRevised = hasEarlierAttempt.current;
-      hasEarlierAttempt.current = true;
+      const earlierUserId = lastAttemptUserId.current;
+      if (earlierUserId && earlierUserId !== user.id && !wasQueued) {
+        // Sent from both accounts, one visit would count as the reports of two diners.
+        await removeSubmission(earlierUserId, key);
+      }
+      lastAttemptUserId.current = user.id;
+      const isRevised = wasQueued || earlierUserId !== null;
       const submission = {
         key,
         type,
