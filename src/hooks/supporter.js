@@ -59,19 +59,21 @@ export function useReceiptRecovery() {
 export function useSupporterTransaction() {
   const { billing } = useServices();
 
-  async function purchase() {
+  async function purchaseSubscription() {
     const { outcome, storeReceipt } = await billing.purchase(getUserId());
     return outcome === 'purchased' ? { storeReceipt } : { outcome };
   }
 
-  async function restore() {
+  async function restoreSubscription() {
     return { storeReceipt: await billing.restore(getUserId()), outcome: 'nothingToRestore' };
   }
 
   return useMutation({
     /** @param {'purchase' | 'restore'} action */
     mutationFn: async (action) => {
-      const { storeReceipt, outcome } = await (action === 'purchase' ? purchase() : restore());
+      const { storeReceipt, outcome } = await (action === 'purchase'
+        ? purchaseSubscription()
+        : restoreSubscription());
       if (!storeReceipt) return outcome;
       return (await redeemReceipt(storeReceipt)) ? 'active' : 'expired';
     },

@@ -43,7 +43,7 @@ export function createPersistedCache(queryClient, { getOwnerId, getSavedVenueIds
     entries.set(queryHash, Object.assign(entry, { persistence: meta.persistence }, fields));
   }
 
-  async function restore() {
+  async function restoreEntries() {
     const rows = await AsyncStorage.multiGet(await findKeys(KEY_PREFIX));
     const queries = [];
     const rejectedKeys = [];
@@ -118,7 +118,7 @@ export function createPersistedCache(queryClient, { getOwnerId, getSavedVenueIds
     return evicted.some((entry) => isSavedEntry(entry, savedVenueIds));
   }
 
-  function flush() {
+  function flushEntries() {
     clearTimeout(flushTimer);
     flushTimer = null;
     return runExclusively(async () => {
@@ -129,7 +129,7 @@ export function createPersistedCache(queryClient, { getOwnerId, getSavedVenueIds
   }
 
   function scheduleFlush() {
-    flushTimer ??= setTimeout(flush, FLUSH_DELAY_MS);
+    flushTimer ??= setTimeout(flushEntries, FLUSH_DELAY_MS);
   }
 
   function handleCacheEvent(event) {
@@ -145,7 +145,9 @@ export function createPersistedCache(queryClient, { getOwnerId, getSavedVenueIds
     /** Loads the stored queries, then stores each later change. */
     async start() {
       // Everything in the cache can be fetched again, so the app also starts without it.
-      await runExclusively(restore).catch((error) => console.warn('Cache restore failed', error));
+      await runExclusively(restoreEntries).catch((error) =>
+        console.warn('Cache restore failed', error),
+      );
       unsubscribe = queryCache.subscribe(handleCacheEvent);
     },
 
@@ -160,7 +162,7 @@ export function createPersistedCache(queryClient, { getOwnerId, getSavedVenueIds
 
     stop() {
       unsubscribe();
-      return flush();
+      return flushEntries();
     },
   };
 }
