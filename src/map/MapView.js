@@ -38,6 +38,7 @@ const WEB_VIEW_SETTINGS = {
  * @param {object} props Also takes the keys of MapState, from `camera` on.
  * @param {string} props.label The accessibility label.
  * @param {(viewport: import('./protocol').Viewport) => void} [props.onViewportChange]
+ * @param {(isMissing: boolean) => void} [props.onStreetDetailChange]
  * @param {(ids: string[]) => void} [props.onPinsPress]
  * @param {(coordinates: import('./protocol').Coordinates) => void} [props.onPress]
  * @param {import('react').ReactNode} [props.footer] Controls directly above the credit.
@@ -53,6 +54,7 @@ export function MapView({
   selectedId = null,
   userPosition = null,
   onViewportChange,
+  onStreetDetailChange,
   onPinsPress,
   onPress,
   footer,
@@ -69,7 +71,10 @@ export function MapView({
 
   function handleEvent(event) {
     if (event.type === MapEvent.VIEWPORT_CHANGE) onViewportChange?.(event.viewport);
-    if (event.type === MapEvent.STREET_DETAIL_CHANGE) setIsStreetDetailMissing(event.isMissing);
+    if (event.type === MapEvent.STREET_DETAIL_CHANGE) {
+      setIsStreetDetailMissing(event.isMissing);
+      onStreetDetailChange?.(event.isMissing);
+    }
     if (event.type === MapEvent.PIN_PRESS) onPinsPress?.(event.ids);
     if (event.type === MapEvent.MAP_PRESS) onPress?.(event.coordinates);
   }

@@ -20,8 +20,9 @@ const PIN_TIP_OFFSET = PIN_SIZE * (1 / 2 - 2 / 24);
  * @param {object} props
  * @param {import('./protocol').Coordinates | null} props.value Where the map starts.
  * @param {(coordinates: import('./protocol').Coordinates) => void} props.onChange
+ * @param {(isMissing: boolean) => void} [props.onStreetDetailChange]
  */
-export function PinPicker({ value, onChange, style }) {
+export function PinPicker({ value, onChange, onStreetDetailChange, style }) {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
   const userPosition = useLocationStore((state) => state.position);
@@ -45,6 +46,7 @@ export function PinPicker({ value, onChange, style }) {
       camera={camera}
       userPosition={userPosition}
       onViewportChange={handleViewportChange}
+      onStreetDetailChange={onStreetDetailChange}
       onPress={handlePress}
       style={style}
     >

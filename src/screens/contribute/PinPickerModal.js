@@ -14,6 +14,7 @@ export function PinPickerModal({ value, onChange, onClose }) {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
   const [position, setPosition] = useState(value ?? origin);
+  const [isStreetDetailMissing, setIsStreetDetailMissing] = useState(false);
 
   const confirmPosition = () => {
     onChange({ lat: position.lat, lng: position.lng });
@@ -23,7 +24,7 @@ export function PinPickerModal({ value, onChange, onClose }) {
   const footer = (
     <>
       <AppText variant="small" color="textMuted" align="center">
-        {t('contribute.pin.hint')}
+        {isStreetDetailMissing ? t('contribute.pin.noStreetsHint') : t('contribute.pin.hint')}
       </AppText>
       <Button label={t('contribute.pin.confirm')} disabled={!position} onPress={confirmPosition} />
     </>
@@ -35,7 +36,11 @@ export function PinPickerModal({ value, onChange, onClose }) {
         header={<ScreenHeader leading="close" title={t('contribute.pin.title')} onBack={onClose} />}
         footer={footer}
       >
-        <PinPicker value={position} onChange={setPosition} />
+        <PinPicker
+          value={position}
+          onChange={setPosition}
+          onStreetDetailChange={setIsStreetDetailMissing}
+        />
       </Screen>
     </Modal>
   );

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMapPoint } from '../../../../test/server/fixtures';
-import { panMap } from '../../../../test/support/FakeWebView';
+import { emitMapEvent, panMap } from '../../../../test/support/FakeWebView';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { openFromAddMenu } from '../../../../test/support/contributions';
 import { pressButton, pressRadio, typeText } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
+import { MapEvent } from '../../../map/protocol';
 
 const PIN = { lat: 60.18, lng: 24.95 };
 
@@ -83,6 +84,15 @@ describe('by hand', () => {
     await enterVenue('  Almond Attic ');
 
     expect(await submitVenue()).toMatchObject({ name: 'Almond Attic', category: 'bakery', ...PIN });
+  });
+
+  test('advises setting the pin at the venue where the map has no streets', async () => {
+    await pressButton('Enter details myself');
+    await pressButton('Drop a pin on the map');
+
+    await emitMapEvent(MapEvent.STREET_DETAIL_CHANGE, { isMissing: true });
+
+    expect(screen.getByText(/Set the pin while you’re at the venue/)).toBeOnTheScreen();
   });
 
   test('asks for the name, the category and the pin', async () => {
