@@ -19,6 +19,7 @@ export function KeepOfflineCard() {
   const { isPending, isError } = useSavedVenueDownload();
 
   function describeStatus() {
+    if (!isSupporter) return t('saved.keepOffline.offer', { limit: OFFLINE_REPORT_LIMIT });
     if (!isKeptOffline) return t('saved.keepOffline.off', { limit: OFFLINE_REPORT_LIMIT });
     if (isError) return t('saved.keepOffline.waiting');
     if (isPending) return t('saved.keepOffline.downloading');
@@ -26,8 +27,9 @@ export function KeepOfflineCard() {
   }
 
   function handleChange(value) {
-    if (isSupporter) setKeptOffline(value).catch(showErrorToast);
-    else navigation.navigate('Supporter', { reason: 'keep_offline' });
+    // A free user's choice takes effect once they subscribe.
+    setKeptOffline(value).catch(showErrorToast);
+    if (!isSupporter) navigation.navigate('Supporter', { reason: 'keep_offline' });
   }
 
   return (
