@@ -26,6 +26,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // iOS then enlarges titles along its own curve, as Android 14 does with all large type.
+      dynamicTypeRamp={variant === 'title' ? 'title1' : undefined}
       lang={language}
       accessibilityLanguage={language}
       style={[

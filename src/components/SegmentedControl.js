@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useStyles } from '../theme';
 
@@ -28,8 +29,10 @@ export function SegmentedControl({
   style,
 }) {
   const styles = useStyles(createStyles);
-  // Equal segments would break long labels inside a word. A check mark would make them shift.
-  const isWrapping = useIsNarrowLayout() && !compact && !showCheck;
+  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
+  // Equal segments would break long labels inside a word. Unequal ones shift with a check mark.
+  const isWrapping = !compact && (showCheck ? isLargeText : isNarrow);
   return (
     <View
       role="radiogroup"

@@ -54,7 +54,9 @@ export function PurchaseActions({ offerQuery, transaction, isPurchasePending }) 
   return (
     <View style={styles.actions}>
       <View style={styles.offer}>
-        <AppText variant="bodyStrong">{offer.title}</AppText>
+        <AppText variant="bodyStrong" style={styles.title}>
+          {offer.title}
+        </AppText>
         <AppText variant="cardTitle" color="green">
           {t(`supporter.price.${offer.period}`, { price: offer.price })}
         </AppText>
@@ -90,6 +92,7 @@ const createStyles = ({ spacing }) =>
       justifyContent: 'space-between',
       columnGap: spacing.sm,
     },
+    title: { flexShrink: 1 },
     renewal: { marginBottom: spacing.sm },
     restore: { marginBottom: -spacing.ms },
   });

@@ -85,10 +85,12 @@ const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
     header: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
+      justifyContent: 'space-between',
       minHeight: sizes.touchTarget,
       marginBottom: -spacing.sm,
     },
-    title: { flex: 1 },
-    seeAll: { marginEnd: -spacing.sm },
+    title: { flexShrink: 1 },
+    seeAll: { marginHorizontal: -spacing.sm },
   });
