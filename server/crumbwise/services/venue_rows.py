@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any, NamedTuple
 
 from geoalchemy2 import Geography
-from sqlalchemy import Double, bindparam, cast, func, select, type_coerce
+from sqlalchemy import ColumnElement, Double, bindparam, cast, func, select, type_coerce
 from sqlalchemy.types import NullType
 
 from crumbwise.models.venue import Venue
@@ -46,15 +46,18 @@ class VenueRow(NamedTuple):
     closed_at: datetime | None
 
 
-# A subquery, so that a generic plan builds the point once and not for each row.
-ORIGIN = select(
-    cast(
-        func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double), 4326),
-        Geography(geometry_type=None),
-    )
-).scalar_subquery()
+def _select_geography(geometry: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Return a subquery, so that a generic plan builds the value once and not for each row."""
+    return select(cast(geometry, Geography(geometry_type=None))).scalar_subquery()
+
+
+_POINT = func.ST_Point(bindparam("lng", type_=Double), bindparam("lat", type_=Double), 4326)
+ORIGIN = _select_geography(_POINT)
+# The same position, for `<->`. PostGIS stores no bounding box with a single point, and would
+# compute one for every index entry that the scan visits. It stores one with a pair of points.
+SCAN_ORIGIN = _select_geography(func.ST_Collect(_POINT, _POINT))
 # Spherical, unlike ST_Distance. The order, the cursor and the response all use this expression.
-DISTANCE = Venue.location.op("<->", return_type=Double)(ORIGIN)
+DISTANCE = Venue.location.op("<->", return_type=Double)(SCAN_ORIGIN)
 IS_WITHIN_RADIUS = func.ST_DWithin(Venue.location, ORIGIN, bindparam("radius", type_=Double), False)
 
 # Untyped columns skip SQLAlchemy's conversion of values that psycopg has already loaded.

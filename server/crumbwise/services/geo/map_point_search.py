@@ -10,13 +10,13 @@ from crumbwise.models.map_point import MapPoint
 from crumbwise.models.venue import Venue
 from crumbwise.services.search_pool import fetch_search_rows
 from crumbwise.services.text import normalize_text
-from crumbwise.services.venue_rows import ORIGIN
+from crumbwise.services.venue_rows import ORIGIN, SCAN_ORIGIN
 
 BROWSING_RADIUS_METERS = 5_000
 NAME_SEARCH_RADIUS_METERS = 25_000
 MIN_TYPO_SIMILARITY = 0.5
 
-DISTANCE = MapPoint.location.op("<->", return_type=Double)(ORIGIN).label("distance_meters")
+DISTANCE = MapPoint.location.op("<->", return_type=Double)(SCAN_ORIGIN).label("distance_meters")
 VENUE_ID = (
     select(func.coalesce(Venue.merged_into_id, Venue.id))
     .where(Venue.osm_id == MapPoint.osm_id)
