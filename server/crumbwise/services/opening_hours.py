@@ -17,7 +17,13 @@ from sqlalchemy import ColumnElement, Integer, Row, SmallInteger, cast, extract,
 
 from crumbwise.models.enums import OpenState
 from crumbwise.models.venue import Venue
-from crumbwise.services.schedules import Interval, Schedule, SolarPosition, parse_schedule
+from crumbwise.services.schedules import (
+    Interval,
+    Schedule,
+    SolarPosition,
+    has_holiday_calendar,
+    parse_schedule,
+)
 from crumbwise.services.venue_rows import VenueRow
 
 ONE_MINUTE = timedelta(minutes=1)
@@ -29,6 +35,7 @@ REFERENCE_MONDAY = datetime.combine(date(2024, 1, 8), time.min)
 WEEKLY_PATTERN = re.compile(
     r"(?:Mo|Tu|We|Th|Fr|Sa|Su|\d\d?:\d\d|24/7|off|closed|open|[\s,;–-])+", re.IGNORECASE
 )
+HOLIDAY_PATTERN = re.compile(r"PH|SH")
 SOLAR_EVENT_PATTERN = re.compile(r"sunrise|sunset|dawn|dusk", re.IGNORECASE)
 
 
@@ -139,10 +146,14 @@ def _load_schedule(venue: VenueHours) -> Schedule | None:
     expression = venue.opening_hours
     if expression is None:
         return None
-    if SOLAR_EVENT_PATTERN.search(expression):
-        position = SolarPosition(venue.lat, venue.lng, venue.time_zone)
-        return parse_schedule(expression, venue.country_code, position)
-    return parse_schedule(expression, venue.country_code)
+    # `parse_schedule` caches by its arguments, so it gets only those that can change the result.
+    needs_country = HOLIDAY_PATTERN.search(expression) and has_holiday_calendar(venue.country_code)
+    needs_position = SOLAR_EVENT_PATTERN.search(expression)
+    return parse_schedule(
+        expression,
+        venue.country_code if needs_country else None,
+        SolarPosition(venue.lat, venue.lng, venue.time_zone) if needs_position else None,
+    )
 
 
 def _list_open_intervals(

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -74,7 +74,8 @@ def parse_schedule(
 ) -> Schedule | None:
     """Return None if `expression` is invalid or does not state its times.
 
-    `country_code` selects the public holidays, and `position` the times of sunrise and sunset.
+    `country_code`, which must pass `has_holiday_calendar`, selects the public holidays.
+    `position` selects the times of sunrise and sunset.
     """
     expression = _normalize_punctuation(expression)
     rules = COMMENT_PATTERN.sub("", expression)
@@ -89,12 +90,19 @@ def parse_schedule(
             auto_country=False,
             max_interval_days=MAX_LOOKAHEAD_DAYS,
         )
-    except UnknownCountryError:
-        return parse_schedule(expression, None, position)
     except ParserError:
         return None
     has_open_end = OPEN_END_PATTERN.search(TIME_RANGE_PATTERN.sub("", rules)) is not None
     return Schedule(hours, has_open_end, has_fallback="||" in rules)
+
+
+@cache
+def has_holiday_calendar(country_code: str | None) -> bool:
+    try:
+        OpeningHours("24/7", country=country_code)
+    except UnknownCountryError:
+        return False
+    return country_code is not None
 
 
 def _normalize_punctuation(expression: str) -> str:

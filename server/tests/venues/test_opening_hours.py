@@ -92,7 +92,9 @@ def test_next_change_has_the_offset_after_a_clock_change():
     assert status.next_change_at.isoformat() == "2027-03-28T09:00:00+03:00"
 
 
-@pytest.mark.parametrize(("country_code", "expected_state"), [("FI", "closed"), ("XK", "open")])
+@pytest.mark.parametrize(
+    ("country_code", "expected_state"), [("FI", "closed"), ("XK", "open"), (None, "open")]
+)
 def test_public_holidays_follow_the_country(country_code, expected_state):
     venue = build_hours("10:00-20:00; PH off", country_code=country_code)
 
