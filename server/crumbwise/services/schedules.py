@@ -26,6 +26,7 @@ COMMENT_PATTERN = re.compile(r'"[^"]*"')
 TIME_PATTERN = re.compile(r"\d:\d\d|24/7|sunrise|sunset|dawn|dusk", re.IGNORECASE)
 CLOSED_PATTERN = re.compile(r"off|closed", re.IGNORECASE)
 TIME_RANGE_PATTERN = re.compile(r"\d:\d\d ?- ?\d\d?:\d\d\+?")
+UNPADDED_CLOSING_PATTERN = re.compile(r"(\d+):(\d\d) ?- ?([1-9]):(\d\d)")
 OPEN_END_PATTERN = re.compile(r"\d:\d\d ?\+")
 
 
@@ -72,14 +73,14 @@ class Schedule:
 def parse_schedule(
     expression: str, country_code: str | None = None, position: SolarPosition | None = None
 ) -> Schedule | None:
-    """Return None if `expression` is invalid or does not state its times.
+    """Return None if `expression` is invalid or does not state its times unambiguously.
 
     `country_code`, which must pass `has_holiday_calendar`, selects the public holidays.
     `position` selects the times of sunrise and sunset.
     """
     expression = _normalize_punctuation(expression)
     rules = COMMENT_PATTERN.sub("", expression)
-    if not _are_times_stated(rules):
+    if not _are_times_stated(rules) or _has_twelve_hour_range(rules):
         return None
     try:
         hours = OpeningHours(
@@ -118,3 +119,12 @@ def _are_times_stated(rules: str) -> bool:
     return TIME_PATTERN.search(rules) is not None and all(
         TIME_PATTERN.search(rule) or CLOSED_PATTERN.search(rule) for rule in rules.split(";")
     )
+
+
+def _has_twelve_hour_range(rules: str) -> bool:
+    """Detect "9:00-5:00", which the library reads as open overnight, unlike "19:00-2:00"."""
+    for match in UNPADDED_CLOSING_PATTERN.finditer(rules):
+        opening_hour, opening_minute, closing_hour, closing_minute = map(int, match.groups())
+        if opening_hour <= 12 and (closing_hour, closing_minute) <= (opening_hour, opening_minute):
+            return True
+    return False

@@ -59,3 +59,22 @@ def test_0003_keeps_the_contributors_of_an_unmerged_venue(venue):
     db.session.expire_all()
     recompute_aggregates(venue)
     assert venue.guidance == "dedicated"
+
+
+@pytest.mark.parametrize(
+    ("expression", "expected_weekly_hours"),
+    [
+        ("Mo 9:00-5:00", None),
+        ("Su 10:00-18:00; Mo 9:00 – 9:00", None),
+        ("Mo 09:00-05:00", [540, 1740]),
+        ("Mo 19:00-2:00", [540, 1740]),
+        ("Mo 9:00-9:30", [540, 1740]),
+    ],
+)
+def test_0004_clears_only_hours_on_a_twelve_hour_clock(venue, expression, expected_weekly_hours):
+    venue.opening_hours, venue.weekly_hours = expression, [540, 1740]
+
+    upgrade_from("0003")
+
+    db.session.refresh(venue)
+    assert venue.weekly_hours == expected_weekly_hours

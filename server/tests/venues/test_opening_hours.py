@@ -39,6 +39,10 @@ def format_week(expression, now):
         ("Mo-Th 07:00-01:00, Fr 07:00-02:00", "Fr 12:00", "open"),
         ("11:00-14:00,17:00-22:00; We off", "We 12:00", "closed"),
         ("11:00-14:00,17:00-22:00; We off", "Th 11:00", "open"),
+        ("19:00-2:00", "Tu 01:00", "open"),
+        ("09:00-05:00", "Tu 03:00", "open"),
+        ("10:00-0:30", "Tu 00:15", "open"),
+        ("9:00-9:30", "Mo 09:15", "open"),
         ("24/7", "Su 23:59", "open"),
         ("off", "Mo 12:00", "closed"),
         ("mo-fr  9:00–17:00; ", "Mo 12:00", "open"),
@@ -68,6 +72,9 @@ def test_state(expression, time, expected_state):
         "Tu-Su 10:00-20:00; Mo",
         "10:00+",
         "10:00-20:00 unknown",
+        "Mo-Fr 9:00-5:00",
+        "9:00 – 9:00",
+        "11:30-2:30,6:00-10:00",
     ],
 )
 def test_state_is_unknown_rather_than_guessed(expression):
