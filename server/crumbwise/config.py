@@ -82,8 +82,6 @@ def load_config(environ: Mapping[str, str], statement_timeout_ms: int = 0) -> di
         "REDIS_URL": redis_url,
         "CELERY": {"broker_url": redis_url},
         "SOCKETIO": {"async_mode": "threading"},
-        "COMPRESS_ALGORITHM": ["zstd", "gzip"],
-        "COMPRESS_LEVEL": 1,
     }
 
 

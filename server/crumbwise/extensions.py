@@ -1,7 +1,6 @@
 """The Flask extension objects, shared by every application instance."""
 
 from flask import Flask
-from flask_compress import Compress
 from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
@@ -31,7 +30,6 @@ def init_extensions(app: Flask) -> None:
     with app.app_context():
         event.listen(db.engines[SEARCH_BIND_KEY], "before_cursor_execute", _request_binary_rows)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
-    Compress(app)
     jwt.init_app(app)
     mail.init_app(app)
     limiter.init_app(app)

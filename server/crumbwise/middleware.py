@@ -1,11 +1,14 @@
-"""What applies to every request: the client address, a request id, headers and the access log."""
+"""What applies to every request: client address, request id, compression, headers and log."""
 
 import logging
 import time
 import uuid
 
-from flask import Flask, Response, g, request
+from flask import Flask, Request, Response, g, request
+from flask.sessions import SessionInterface
 from werkzeug.middleware.proxy_fix import ProxyFix
+
+from crumbwise.compression import compress_response
 
 access_logger = logging.getLogger("crumbwise.access")
 
@@ -20,13 +23,22 @@ SECURITY_HEADERS = {
 }
 
 
+class NoSessionInterface(SessionInterface):
+    """The server sets no cookie, so Flask need not build a cookie signer for each request."""
+
+    def open_session(self, app: Flask, request: Request) -> None:
+        return None
+
+
 def register_middleware(app: Flask) -> None:
+    app.session_interface = NoSessionInterface()
     proxy_count = app.config["TRUSTED_PROXY_COUNT"]
     if proxy_count:
         app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count)  # type: ignore[method-assign]
     app.before_request(start_request)
     app.after_request(add_response_headers)
     app.after_request(log_request)
+    app.after_request(compress_response)
 
 
 def start_request() -> None:
