@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, StyleSheet, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { listAncestors } from '../../../test/support/elements';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { Dialog } from '../Dialog';
 import { Screen } from '../Screen';
@@ -25,10 +26,6 @@ function renderOnPhone(element) {
   return renderWithProviders(
     <SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>,
   );
-}
-
-function listAncestors(element) {
-  return element.parent ? [element.parent, ...listAncestors(element.parent)] : [];
 }
 
 /** Sums the padding and margin that the ancestors of `text` reserve at the edge `Top` or `Bottom`. */

@@ -15,9 +15,11 @@ import { showToast } from '../../utils/toast';
 // The data layer's stores are shared, so one instance must stop before the next one starts.
 const runLifecycleStep = createSerialRunner();
 
-function showUploadProgress({ sentCount, refusedCount }) {
+function showUploadProgress({ sentCount, refusedCount, proposedCount }) {
   if (refusedCount > 0) {
     showToast({ type: 'error', message: i18n.t('queue.refusedToast', { count: refusedCount }) });
+  } else if (proposedCount > 0) {
+    showToast({ type: 'info', message: i18n.t('queue.editProposed') });
   } else if (sentCount > 0) {
     showToast({ message: i18n.t('queue.sentToast', { count: sentCount }) });
   }

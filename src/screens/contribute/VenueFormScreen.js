@@ -45,9 +45,10 @@ export function VenueFormScreen({ navigation, route }) {
   async function submitVenue(values) {
     const fields = { ...toVenueFields(values), osmId: source.osmId };
     try {
-      const { record, submissionKey: queuedVenueKey } = await submit(fields);
+      const { record, isEditProposed, submissionKey: queuedVenueKey } = await submit(fields);
       playSuccessHaptic();
-      if (record) showToast({ message: t('contribute.venue.added') });
+      if (isEditProposed) showToast({ type: 'info', message: t('queue.editProposed') });
+      else if (record) showToast({ message: t('contribute.venue.added') });
       leaveForm({ venueId: record?.id, queuedVenueKey, venueName: fields.name });
     } catch (error) {
       if (error.code !== 'duplicate_venue') throw error;

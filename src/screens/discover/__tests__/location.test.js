@@ -1,8 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { getMapState } from '../../../../test/support/FakeWebView';
+import { changeAppState } from '../../../../test/support/appState';
 import { HELSINKI, setDeviceLocation } from '../../../../test/support/location';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -16,11 +17,6 @@ jest.mock('expo-linking', () => ({
 const server = setUpTestServer();
 
 beforeEach(() => jest.clearAllMocks());
-
-function returnToForeground() {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(() => listeners.forEach(([, listener]) => listener('active')));
-}
 
 test('without location or a place, Discover shows a banner and prompts a search', async () => {
   setDeviceLocation({ permission: 'denied' });
@@ -63,7 +59,7 @@ test('a permission granted in Settings applies on return to the foreground', asy
   await screen.findByText('Location is off');
 
   setDeviceLocation({ permission: 'granted' });
-  await returnToForeground();
+  await changeAppState('active');
 
   expect(await screen.findByText('Within 5 km of you')).toBeOnTheScreen();
   expect(getMapState().userPosition).toEqual(HELSINKI);
@@ -74,7 +70,7 @@ test('a permission withdrawn in Settings removes the position from the map', asy
   await screen.findByText('Within 5 km of you');
 
   setDeviceLocation({ permission: 'blocked' });
-  await returnToForeground();
+  await changeAppState('active');
 
   await screen.findByText('Location is off');
   expect(getMapState().userPosition).toBeNull();

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
+import { changeAppState } from '../../../../test/support/appState';
 import { renderVenueDetail } from '../../../../test/support/contributions';
 import { pressButton } from '../../../../test/support/interactions';
 import { getOpenSockets } from '../../../../test/support/socket';
@@ -9,15 +9,7 @@ import { setUpTestServer } from '../../../../test/support/testServer';
 const server = setUpTestServer();
 let venue;
 
-function changeAppState(state) {
-  AppState.currentState = state;
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(() => listeners.forEach(([, listener]) => listener(state)));
-}
-
 beforeEach(async () => {
-  AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
   venue = server.addVenue();
   await renderVenueDetail({ server, venue });
 });
