@@ -2,24 +2,47 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
 const { callApi, createEmail, readCode } = require('./support/api');
-const { setOffline } = require('./support/app');
-const { PREVIEW_URL } = require('./support/environment');
+const { setOffline, stallRequests } = require('./support/app');
+const { API_URL, PREVIEW_URL } = require('./support/environment');
 const { createDisputedPizzeria } = require('./support/pizzeria');
 const { setUpBrowser } = require('./support/setUpBrowser');
 
 const FRYER_QUESTION = 'Do you have a fryer used only for gluten-free food?';
 const DISPUTE_BADGE = 'Diners disagree on fryers here';
+const TEMPLATE_TIMEOUT_MS = 15_000;
 
 const openApp = setUpBrowser();
 
-async function openAskVenue() {
+async function selectFryerTopic(options) {
   const venue = await createDisputedPizzeria();
-  const { page } = await openApp({ path: `/venues/${venue.id}` });
+  const { page } = await openApp({ ...options, path: `/venues/${venue.id}` });
   await page.getByRole('button', { name: 'Ask venue' }).click();
   await page.getByRole('checkbox', { name: 'Fryers' }).click();
+  return { page, venue };
+}
+
+async function openAskVenue() {
+  const { page, venue } = await selectFryerTopic();
   await page.getByText(DISPUTE_BADGE).waitFor();
   return { page, venue };
 }
+
+test('acceptance check 9: with the assistant unreachable, the fryer topic shows template questions', async () => {
+  const { page } = await selectFryerTopic({
+    beforeLoad: (page) => page.route(`${API_URL}/assist`, (route) => route.abort()),
+  });
+
+  await page.getByText(FRYER_QUESTION).waitFor({ timeout: TEMPLATE_TIMEOUT_MS });
+  await page.getByText('Showing questions from your phone').waitFor();
+});
+
+test('acceptance check 9: template questions show while the assistant has not responded', async () => {
+  const { page } = await selectFryerTopic({
+    beforeLoad: (page) => stallRequests(page, /^\/assist$/),
+  });
+
+  await page.getByText(FRYER_QUESTION).waitFor({ timeout: TEMPLATE_TIMEOUT_MS });
+});
 
 test("Copy takes the server's questions in the venue's language, disputed first", async () => {
   const { page, venue } = await openAskVenue();

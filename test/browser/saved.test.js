@@ -1,10 +1,12 @@
 const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
-const { callApi, createAccount, createVenue } = require('./support/api');
+const { callApi, createAccount, createReport, createVenue } = require('./support/api');
 const { setOffline } = require('./support/app');
 const { getListCard, openSavedTab, storeLists, waitForStoredVenue } = require('./support/lists');
 const { setUpBrowser } = require('./support/setUpBrowser');
+
+const FREE_LIST_NAMES = ['Rome', 'Oslo', 'Lyon', 'Cork', 'Porto'];
 
 const openApp = setUpBrowser();
 
@@ -18,6 +20,29 @@ async function fetchListNames(account) {
   const { items } = await callApi('GET', '/lists', { account });
   return items.map(({ name }) => name);
 }
+
+test('acceptance check 6: a sixth list shows the Supporter offer, and venue details stay visible', async () => {
+  const account = await createAccount();
+  const venue = await createVenue(account, { name: 'Trattoria Aperta' });
+  const answers = { dedicatedFryer: 'yes', separatePrep: 'yes', crossContactControls: 'yes' };
+  await createReport(await createAccount(), venue, { ...answers, comment: 'They changed gloves.' });
+  await storeLists(account, { lists: FREE_LIST_NAMES.map((name) => ({ name, venues: [venue] })) });
+  const app = await openApp({ account });
+  const { page } = app;
+  await openSavedTab(app);
+  await page.getByText('5 of 5 lists').waitFor();
+
+  await page.getByRole('button', { name: 'New list' }).click();
+  await page.getByRole('heading', { name: 'Room for every list' }).waitFor();
+  await page.getByRole('button', { name: 'Subscribe' }).waitFor();
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await getListCard(page, 'Rome').click();
+  await getVisibleText(page, venue.name).click();
+  await page.getByRole('heading', { name: 'Well Prepared' }).waitFor();
+  await getVisibleText(page, '1 yes · 0 no').waitFor();
+  await getVisibleText(page, 'They changed gloves.').waitFor();
+});
 
 test('acceptance check 8: a saved list opens in airplane mode, and a queued report is sent later', async () => {
   const account = await createAccount();
@@ -94,7 +119,7 @@ test('a list created offline joins one created on another device', async () => {
 
 test('subscribing at the offer allows a sixth list', async () => {
   const account = await createAccount();
-  await storeLists(account, { lists: [...'ABCDE'].map((name) => ({ name })) });
+  await storeLists(account, { lists: FREE_LIST_NAMES.map((name) => ({ name })) });
   const app = await openApp({ account });
   const { page } = app;
   await openSavedTab(app);
