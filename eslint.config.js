@@ -16,6 +16,7 @@ module.exports = defineConfig([
           zones: [
             { target: './src/api', from: ['./src/hooks', './src/stores', './src/screens'] },
             { target: ['./src/hooks', './src/stores', './src/offline'], from: './src/screens' },
+            { target: './src/stores', from: ['./src/hooks', './src/offline'] },
             { target: './src/components', from: './src/screens' },
           ],
         },

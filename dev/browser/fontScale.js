@@ -9,11 +9,11 @@ export function applyFontScale(fontScale) {
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
 
-  // Icons and artwork are hidden from screen readers, and keep their size on a phone too.
+  // Icons and artwork keep their size on a phone too. A hidden map preview's credit does not.
   const styleSheet = new CSSStyleSheet();
   styleSheet.replaceSync(`
     body { text-size-adjust: ${fontScale * 100}% }
-    [aria-hidden='true'] { text-size-adjust: 100% }
+    [aria-hidden='true']:not(:has(iframe)) { text-size-adjust: 100% }
   `);
   document.adoptedStyleSheets.push(styleSheet);
 }

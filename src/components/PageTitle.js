@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '../hooks/useFontScale';
 import { useStyles } from '../theme';
 
 import { AppText } from './AppText';
@@ -10,7 +11,7 @@ const MIN_TEXT_WIDTH = 120;
 /** @param {{title: string, overline?: string, subtitle?: string, action?: import('react').ReactNode}} props */
 export function PageTitle({ title, overline, subtitle, action, style }) {
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View style={[styles.row, style]}>
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
@@ -32,5 +33,6 @@ export function PageTitle({ title, overline, subtitle, action, style }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.ms },
-    text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+    // Not flexShrink: Yoga gives a row's only growing and shrinking child a basis of 0.
+    text: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   });

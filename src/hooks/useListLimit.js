@@ -4,7 +4,7 @@ import {
   countCustomLists,
   FREE_CUSTOM_LIST_LIMIT,
   MAX_CUSTOM_LISTS,
-} from '../offline/listOperations';
+} from '../stores/listOperations';
 
 import { useLists } from './lists';
 import { useIsSupporter } from './supporter';

@@ -1,15 +1,15 @@
 import { create } from 'zustand';
 
 import { fetchLists, replaceLists } from '../api/lists';
-import { listsStore } from '../stores/lists';
-
 import {
   applyOperations,
   FREE_CUSTOM_LIST_LIMIT,
   limitNewLists,
   MAX_CUSTOM_LISTS,
   revertNewIcons,
-} from './listOperations';
+} from '../stores/listOperations';
+import { listsStore } from '../stores/lists';
+
 import { startSyncWorker } from './syncWorker';
 
 const MAX_CONFLICT_RETRIES = 5;

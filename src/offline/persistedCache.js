@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, hydrate } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { createSerialRunner } from '../stores/serialRunner';
+import { buildStorageKey, findKeys, parseJson, removeKeys } from '../stores/storage';
+
 import { isSavedEntry, selectEntriesToStore } from './cachePolicy';
-import { createSerialRunner } from './serialRunner';
-import { buildStorageKey, findKeys, parseJson, removeKeys } from './storage';
 
 const KEY_PREFIX = buildStorageKey('cache', '');
 export const FLUSH_DELAY_MS = 200;

@@ -1,4 +1,4 @@
-import { createAccountStore } from './accountStore';
+import { createAccountStore } from '../stores/accountStore';
 
 /**
  * @typedef {object} Submission

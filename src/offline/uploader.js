@@ -1,10 +1,10 @@
 import { createCorrection } from '../api/corrections';
 import { createReport, updateReport } from '../api/reports';
 import { createVenue, updateVenue } from '../api/venues';
+import { createSerialRunner } from '../stores/serialRunner';
 
 import { invalidateVenue } from './queryCache';
 import { queryKeys } from './queryKeys';
-import { createSerialRunner } from './serialRunner';
 import {
   isSendable,
   queueStore,

@@ -1,5 +1,5 @@
-import { createAccountStore } from '../offline/accountStore';
-import { applyOperations } from '../offline/listOperations';
+import { createAccountStore } from './accountStore';
+import { applyOperations } from './listOperations';
 
 export const listsStore = createAccountStore('lists', {
   /** The server's last known state. `revision` is null before the first sync. */

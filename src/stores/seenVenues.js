@@ -1,4 +1,4 @@
-import { createAccountStore } from '../offline/accountStore';
+import { createAccountStore } from './accountStore';
 
 /** By saved venue id: its guidance and cautions when the user last opened or first loaded it. */
 export const seenVenuesStore = createAccountStore('seenVenues', { snapshots: {} });

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { buildStorageKey, readJson, removeKeys, writeJson } from '../offline/storage';
+import { buildStorageKey, readJson, removeKeys, writeJson } from './storage';
 
 const USER_KEY = buildStorageKey('user');
 const SIGNED_OUT = { user: null, token: null, isExpired: false };

@@ -1,6 +1,6 @@
 import { ApiError } from '../api/errors';
 import { i18n } from '../i18n';
-import { StorageError } from '../offline/storage';
+import { StorageError } from '../stores/storage';
 
 import { showToast } from './toast';
 

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { renderReportForm, renderVenueDetail } from '../support/contributions';
-import { pressButton } from '../support/interactions';
+import { pressButton, typeText } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/testServer';
 
@@ -31,6 +31,28 @@ describe('the Android back button', () => {
     await pressBackButton();
 
     expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  test('returns from noting answers to the questions', async () => {
+    await renderVenueDetail({ server, venue: server.addVenue() });
+    await pressButton('Ask venue');
+    await pressButton('Note answers');
+
+    await pressBackButton();
+
+    expect(await screen.findByRole('button', { name: 'Note answers' })).toBeOnTheScreen();
+  });
+
+  test('returns from the sign-in code to the email address', async () => {
+    await renderVenueDetail({ server, venue: server.addVenue() });
+    await pressButton('Add experience');
+    await typeText('Email address', 'diner@example.org');
+    await pressButton('Send code');
+    await screen.findByText('Check your email');
+
+    await pressBackButton();
+
+    expect(await screen.findByDisplayValue('diner@example.org')).toBeOnTheScreen();
   });
 
   test('closes a sheet', async () => {

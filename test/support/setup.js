@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 import '@shopify/flash-list/jestSetup';
 import { Asset } from 'expo-asset';
+import { Dimensions } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { i18n } from '../../src/i18n';
@@ -43,6 +44,8 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
+  // The preset reports a font scale of 2.
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   setDeviceLocale('en-GB');
   setDeviceLocation();
   resetAppState();

@@ -6,9 +6,11 @@ import { setUpTestServer } from '../../../test/support/testServer';
 
 const server = setUpTestServer();
 
-beforeEach(() => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } });
-});
+function setFontScale(fontScale) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setFontScale(2));
 
 /** Returns the distinct scale limits of the text that a screen reader can reach. */
 function getFontScaleLimits() {
@@ -60,6 +62,15 @@ test('the actions of a venue scroll with its content', async () => {
   const content = within(getVenueScrollView());
 
   expect(content.getByRole('button', { name: 'Add experience' })).toBeOnTheScreen();
+});
+
+test('the actions of a venue are pinned at the default text size', async () => {
+  setFontScale(1);
+  await openVenue();
+
+  const action = screen.getByRole('button', { name: 'Add experience' });
+
+  expect(getVenueScrollView()).not.toContainElement(action);
 });
 
 test('the disclaimer of a venue stays pinned', async () => {

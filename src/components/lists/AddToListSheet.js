@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addVenueToList, removeVenueFromList, useLists } from '../../hooks/lists';
 import { useListLimit } from '../../hooks/useListLimit';
-import { MAX_VENUES_PER_LIST } from '../../offline/listOperations';
+import { MAX_VENUES_PER_LIST } from '../../stores/listOperations';
 import { getErrorMessage } from '../../utils/errors';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { getListIcon, getListName } from '../../utils/lists';

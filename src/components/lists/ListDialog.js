@@ -22,7 +22,7 @@ export function ListDialog({ list, venueId, onClose }) {
   });
   const { dirtyFields, isDirty, isSubmitting } = formState;
 
-  const submit = handleSubmit(async (values) => {
+  const submitForm = handleSubmit(async (values) => {
     const name = normalizeListName(values.name);
     const { icon } = values;
     // An untouched field is left out, so that it does not overwrite another device's edit.
@@ -46,7 +46,7 @@ export function ListDialog({ list, venueId, onClose }) {
         {
           label: list ? t('common.save') : t('saved.editor.create'),
           loading: isSubmitting,
-          onPress: submit,
+          onPress: submitForm,
         },
         { label: t('common.cancel'), variant: 'outline', onPress: onClose },
       ]}
@@ -65,7 +65,7 @@ export function ListDialog({ list, venueId, onClose }) {
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitForm}
           />
         )}
       />

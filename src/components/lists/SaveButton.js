@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../hooks/account';
 import { addVenueToList, removeVenueFromList, useList } from '../../hooks/lists';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
-import { MAX_VENUES_PER_LIST } from '../../offline/listOperations';
+import { MAX_VENUES_PER_LIST } from '../../stores/listOperations';
 import { getUserId } from '../../stores/session';
 import { showErrorToast } from '../../utils/errors';
 import { playSelectionHaptic, playSuccessHaptic } from '../../utils/haptics';
@@ -17,7 +17,7 @@ export function SaveButton({ venue }) {
   const venueIds = useList(useUser()?.id)?.venueIds ?? [];
   const isSaved = venueIds.includes(venue.id);
 
-  function save() {
+  function saveVenue() {
     if (venueIds.length >= MAX_VENUES_PER_LIST) {
       showToast({ type: 'error', message: t('saved.listFull', { limit: MAX_VENUES_PER_LIST }) });
       return;
@@ -25,7 +25,7 @@ export function SaveButton({ venue }) {
     addVenueToList(getUserId(), venue.id).then(playSuccessHaptic, showErrorToast);
   }
 
-  function remove() {
+  function removeVenue() {
     removeVenueFromList(getUserId(), venue.id).then(playSelectionHaptic, showErrorToast);
   }
 
@@ -34,7 +34,7 @@ export function SaveButton({ venue }) {
       icon={isSaved ? 'heart' : 'heart-outline'}
       color={isSaved ? 'danger' : undefined}
       label={isSaved ? t('saved.unsave') : t('saved.save')}
-      onPress={() => requireSignIn(isSaved ? remove : save)}
+      onPress={() => requireSignIn(isSaved ? removeVenue : saveVenue)}
     />
   );
 }

@@ -8,8 +8,8 @@ import { i18n } from '../../i18n';
 import { startDataLayer } from '../../offline/dataLayer';
 import { subscribeToDeviceState } from '../../offline/deviceState';
 import { createQueryClient } from '../../offline/queryCache';
-import { createSerialRunner } from '../../offline/serialRunner';
 import { useServices } from '../../services/ServicesContext';
+import { createSerialRunner } from '../../stores/serialRunner';
 import { showToast } from '../../utils/toast';
 
 // The data layer's stores are shared, so one instance must stop before the next one starts.

@@ -6,14 +6,14 @@ import { IconTile } from '../IconTile';
 
 /**
  * A guidance level's icon on its tint. For a single venue use GuidanceBadge, which adds the cautions.
- * @param {{level: string, size?: number, round?: boolean}} props
+ * @param {{level: string, size?: number}} props
  */
-export function GuidanceIcon({ level, size = 24, round = true }) {
+export function GuidanceIcon({ level, size = 24 }) {
   const { t } = useTranslation();
   const tone = useTheme().guidance[level];
   return (
     <View accessible role="img" aria-label={t(`guidance.level.${level}`)}>
-      <IconTile icon={tone.icon} tone={tone} size={size} round={round} />
+      <IconTile icon={tone.icon} tone={tone} size={size} round />
     </View>
   );
 }

@@ -7,10 +7,10 @@ import { setUpTestServer } from '../../../test/support/testServer';
 import { addVenueToList, removeVenueFromList } from '../../hooks/lists';
 import { useRecentSearchesStore } from '../../stores/recentSearches';
 import { saveSession } from '../../stores/session';
+import { buildStorageKey, findKeys } from '../../stores/storage';
 import { MAX_TOTAL_BYTES } from '../cachePolicy';
 import { useCacheStatus } from '../persistedCache';
 import { queryKeys } from '../queryKeys';
-import { buildStorageKey, findKeys } from '../storage';
 
 const CACHE_PREFIX = buildStorageKey('cache');
 // Two bytes a character in UTF-8, so that three such venues fit and four do not.

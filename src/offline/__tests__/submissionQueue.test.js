@@ -9,7 +9,7 @@ import {
 } from '../../../test/support/dataLayer';
 import { setUpTestServer } from '../../../test/support/testServer';
 import { chooseExistingVenue, discardSubmission } from '../../hooks/submissions';
-import { StorageError } from '../storage';
+import { StorageError } from '../../stores/storage';
 
 const server = setUpTestServer();
 const context = setUpDevice(server);

@@ -34,6 +34,8 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
   );
   const notes = useNotedAnswers({ venueId, venueName: venue?.name, draft, updateDraft, questions });
   const [isTyping, setIsTyping] = useState(false);
+  // The field reports no blur when it unmounts.
+  if (isTyping && (notes.isNoting || !draft.topics.includes(CUSTOM_TOPIC))) setIsTyping(false);
   const hasQuestions = questions.length > 0;
   const isLargeText = useIsLargeText();
   // With large text, the tab bar or an open keyboard, pinned buttons would leave little room.
@@ -46,12 +48,6 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
       {areActionsPinned && actions}
     </>
   );
-
-  function changeTopics(topics) {
-    // The field reports no blur when it unmounts.
-    if (!topics.includes(CUSTOM_TOPIC)) setIsTyping(false);
-    updateDraft({ topics });
-  }
 
   function changeCustomText(customText) {
     // The noted answer belongs to the previous wording.
@@ -71,7 +67,7 @@ export function Assistant({ venueId, venue, header, renderIntroduction }) {
   return (
     <Screen key="draft" header={header} footer={footer} keyboardDismissMode="on-drag">
       {renderIntroduction?.(language)}
-      <TopicChips topics={draft.topics} onChange={changeTopics} />
+      <TopicChips topics={draft.topics} onChange={(topics) => updateDraft({ topics })} />
       {draft.topics.includes(CUSTOM_TOPIC) && (
         <TextField
           multiline

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { areAnswersExpired, buildReportPrefill } from '../../assistant/answers';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { clearNotedAnswers } from '../../stores/assistant';
 
@@ -12,17 +13,15 @@ export function useNotedAnswers({ venueId, venueName, draft, updateDraft, questi
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const [isNoting, setIsNoting] = useState(false);
-  const { answers } = draft;
+  const stopNoting = () => setIsNoting(false);
+  useAndroidBackButton(isNoting, stopNoting);
 
-  const clearAnswers = () => clearNotedAnswers(venueId);
-
-  function startNoting() {
-    if (areAnswersExpired(draft.answeredAt)) clearAnswers();
-    setIsNoting(true);
-  }
+  // Read at each use, because the screen can stay open for longer than the answers last.
+  const getAnswers = () => (areAnswersExpired(draft.answeredAt) ? {} : draft.answers);
+  const answers = getAnswers();
 
   function openReportForm() {
-    const prefill = buildReportPrefill(questions, answers, (question, answer) =>
+    const prefill = buildReportPrefill(questions, getAnswers(), (question, answer) =>
       t('ask.answers.commentLine', { question, answer: t(`guidance.answer.${answer}`) }),
     );
     if (venueId) {
@@ -30,18 +29,18 @@ export function useNotedAnswers({ venueId, venueName, draft, updateDraft, questi
       return;
     }
     navigation.navigate('ChooseVenue', { prefill });
-    setIsNoting(false);
+    stopNoting();
   }
 
   return {
     isNoting,
     answers,
     hasAnswers: questions.some(({ id }) => answers[id]),
-    startNoting,
-    stopNoting: () => setIsNoting(false),
+    startNoting: () => setIsNoting(true),
+    stopNoting,
     setAnswer: (questionId, answer) =>
-      updateDraft({ answers: { ...answers, [questionId]: answer }, answeredAt: Date.now() }),
-    clearAnswers,
+      updateDraft({ answers: { ...getAnswers(), [questionId]: answer }, answeredAt: Date.now() }),
+    clearAnswers: () => clearNotedAnswers(venueId),
     addToReport: () => requireSignIn(openReportForm),
   };
 }

@@ -23,7 +23,7 @@ export function EmailForm({ initialEmail, message, onCodeSent }) {
   function handleError(error) {
     if (error.fields?.email) setError('email', { message: t('auth.email.invalid') });
     else if (error.kind === 'refused') setError('email', { message: getErrorMessage(error, t) });
-    else showErrorToast(error, submit);
+    else showErrorToast(error, submitForm);
   }
 
   function sendCode(values) {
@@ -34,7 +34,7 @@ export function EmailForm({ initialEmail, message, onCodeSent }) {
     );
   }
 
-  function submit() {
+  function submitForm() {
     if (!requestCode.isPending) handleSubmit(sendCode)();
   }
 
@@ -53,9 +53,9 @@ export function EmailForm({ initialEmail, message, onCodeSent }) {
         autoCorrect={false}
         returnKeyType="send"
         onChangeText={field.onChange}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label={t('auth.email.submit')} loading={requestCode.isPending} onPress={submit} />
+      <Button label={t('auth.email.submit')} loading={requestCode.isPending} onPress={submitForm} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { BrandMark } from '../../components/BrandMark';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { settlePendingAction } from '../../stores/pendingAction';
 import { useStyles } from '../../theme';
 import { shouldOfferDisplayName } from '../../utils/accountRules';
@@ -29,6 +30,8 @@ export function SignInScreen({ navigation, route }) {
 
   // Runs on unmount, so that it covers the back button and the back gesture too.
   useEffect(() => settlePendingAction, []);
+
+  useAndroidBackButton(step === 'code', () => setStep('email'));
 
   function handleCodeSent(sentEmail) {
     setEmail(sentEmail);

@@ -15,8 +15,13 @@ export function LeaveDialog({
   discardAttempt,
 }) {
   const { t } = useTranslation();
+  // The dialog would cover the toast.
+  function showFailure(error) {
+    cancelLeaving();
+    showErrorToast(error);
+  }
   const discardChanges = discardAttempt
-    ? () => discardAttempt().then(confirmLeaving, showErrorToast)
+    ? () => discardAttempt().then(confirmLeaving, showFailure)
     : confirmLeaving;
   const actions = [
     { label: t('contribute.leave.keepEditing'), onPress: cancelLeaving },

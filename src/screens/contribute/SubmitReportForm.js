@@ -60,8 +60,9 @@ export function SubmitReportForm({ navigation, params }) {
     form.scrollToTop();
   }
 
-  function openEarlierReport() {
+  async function openEarlierReport() {
     setDuplicate(null);
+    await discard();
     guard.allowLeaving();
     navigation.replace('AddExperience', { venueId, venueName, ...duplicate });
   }
@@ -91,7 +92,7 @@ export function SubmitReportForm({ navigation, params }) {
         actions={[
           {
             label: t('contribute.duplicateReport.edit'),
-            onPress: () => discard().then(openEarlierReport, showErrorToast),
+            onPress: () => openEarlierReport().catch(showErrorToast),
           },
           {
             label: t('contribute.duplicateReport.changeDate'),

@@ -28,7 +28,7 @@ export function DiscoverMap({ origin, filters, results, insets, footerStyle, onV
 
   const mapHeight = useSafeAreaFrame().height - insets.top - insets.bottom;
   const hasUserMoved = Boolean(viewport?.isUserMove);
-  const { camera, recenter } = useDiscoverCamera(
+  const { camera, recenterMap } = useDiscoverCamera(
     { origin, radius: filters.radius, venues: results.venues, mapHeight },
     hasUserMoved,
   );
@@ -57,7 +57,7 @@ export function DiscoverMap({ origin, filters, results, insets, footerStyle, onV
       }
       selectedId={selectedId}
       userPosition={userPosition}
-      footer={<MapControls onRecenter={recenter} />}
+      footer={<MapControls onRecenter={recenterMap} />}
       footerStyle={footerStyle}
       onViewportChange={setViewport}
       onPinPress={handlePinPress}

@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStyles } from '../../theme';
-import { showToast } from '../../utils/toast';
 
 import { useDeviceOrigin } from './useDeviceOrigin';
 
@@ -17,18 +16,11 @@ export function MapControls({ onRecenter }) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
-  const { problem, requiresSettings, switchToDevice, openSettings } = useDeviceOrigin();
+  const { problem, switchToDevice } = useDeviceOrigin();
 
-  async function handleRecenter() {
+  function handleRecenter() {
     onRecenter();
-    const isAllowed = await switchToDevice();
-    if (!isAllowed && requiresSettings) {
-      showToast({
-        type: 'info',
-        message: problem.title,
-        action: { label: t('discover.location.openSettings'), onPress: openSettings },
-      });
-    }
+    switchToDevice();
   }
 
   return (

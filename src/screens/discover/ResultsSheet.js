@@ -1,9 +1,9 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useStyles } from '../../theme';
 
 import { ResultsHeader } from './ResultsHeader';
@@ -61,16 +61,7 @@ export function ResultsSheet({
     if (chosenPlace) sheetRef.current?.snapToIndex(MAP_VIEW_INDEX);
   }, [chosenPlace, layout.isLaidOut]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isListView || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        switchView(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isListView, switchView]),
-  );
+  useAndroidBackButton(isListView, () => switchView(false));
 
   return (
     <BottomSheet

@@ -23,12 +23,14 @@ export function SearchScreen({ navigation }) {
   const styles = useStyles(createStyles);
   const selectPlace = useSelectPlace();
   const { searches, addSearch, clearSearches } = useRecentSearchesStore();
-  const updateFilters = useFiltersStore((state) => state.updateFilters);
+  const { filters, updateFilters } = useFiltersStore();
   const [text, setText] = useState('');
   const search = useCombinedSearch(text);
 
   function handleFilterPress({ name, value }) {
-    updateFilters({ [name]: [value] });
+    // A venue must meet every diet, so the chosen ones stay. A cuisine or a meal replaces the others.
+    const keptValues = name === 'diet' ? filters.diet : [];
+    updateFilters({ [name]: [...new Set([...keptValues, value])].sort() });
     navigation.goBack();
   }
 

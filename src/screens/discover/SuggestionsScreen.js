@@ -77,14 +77,20 @@ export function SuggestionsScreen({ navigation }) {
         />
       );
     }
-    if (!data && error) return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+    if (error && !data?.items.length) {
+      return <ErrorState message={getErrorMessage(error, t)} onRetry={refetch} />;
+    }
     if (!data) return <SkeletonList />;
     if (data.items.length === 0) return renderEmptyState();
 
     const pins = data.items.map(toPin);
     return (
       <>
-        <OfflineBanner updatedAt={dataUpdatedAt} hasRefreshFailed={Boolean(error)} />
+        <OfflineBanner
+          updatedAt={dataUpdatedAt}
+          hasRefreshFailed={Boolean(error)}
+          onRetry={refetch}
+        />
         {filterCount > 0 && (
           <Banner
             icon="tune-variant"

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useLocationStore } from '../../stores/location';
+import { showToast } from '../../utils/toast';
 
 /** Returns the notice for a location status that prevents a fix, or null. */
 function getLocationProblem(status, t) {
@@ -28,15 +29,21 @@ export function useDeviceOrigin() {
   const { t } = useTranslation();
   const { status, requiresSettings, requestLocation, openSettings } = useLocationPermission();
 
+  function showRefusal() {
+    const problem = getLocationProblem(useLocationStore.getState().status, t);
+    const action = { label: t('discover.location.openSettings'), onPress: openSettings };
+    showToast({ type: 'info', message: problem.title, action });
+  }
+
   /** Resolves to whether the device's position is now the search origin. */
   async function switchToDevice() {
     const isAllowed = await requestLocation();
     if (isAllowed) useLocationStore.getState().clearPlace();
+    else showRefusal();
     return isAllowed;
   }
 
   return {
-    status,
     problem: getLocationProblem(status, t),
     requiresSettings,
     switchToDevice,

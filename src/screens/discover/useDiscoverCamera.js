@@ -29,16 +29,16 @@ export function useDiscoverCamera(search, hasUserMoved) {
   const [framed, setFramed] = useState({ origin, radius, hasResults });
 
   // The revision moves the map back even when the target is the same as before.
-  const recenter = () => setCamera({ ...getCamera(search), revision: camera.revision + 1 });
+  const recenterMap = () => setCamera({ ...getCamera(search), revision: camera.revision + 1 });
 
   if (origin !== framed.origin) {
     const isFromMap = origin?.source === 'area';
     setFramed({ origin, radius, hasResults: hasResults || isFromMap });
-    if (!isFromMap) recenter();
+    if (!isFromMap) recenterMap();
   } else if (hasResults && (!framed.hasResults || radius !== framed.radius)) {
     setFramed({ origin, radius, hasResults });
-    if (!hasUserMoved || radius !== framed.radius) recenter();
+    if (!hasUserMoved || radius !== framed.radius) recenterMap();
   }
 
-  return { camera, recenter };
+  return { camera, recenterMap };
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 
 // The heights at the default text size, used until the first measurement.
@@ -30,7 +30,7 @@ function useMeasuredHeight(initialHeight) {
  */
 export function useDiscoverLayout(hasMessage) {
   const tabBarInset = useTabBarInset();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [screenHeight, onScreenLayout, isLaidOut] = useMeasuredHeight(useSafeAreaFrame().height);
   const [toolbarHeight, onToolbarLayout] = useMeasuredHeight(
     useSafeAreaInsets().top + TOOLBAR_HEIGHT,

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { useStyles } from '../../theme';
 
 /** A row, inside a card, that opens a venue. */
-export function VenueLink({ venue, subtitle = venue.address }) {
+export function VenueLink({ venue }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   return (
@@ -13,7 +13,7 @@ export function VenueLink({ venue, subtitle = venue.address }) {
       icon="storefront-outline"
       tone="green"
       title={venue.name}
-      subtitle={subtitle}
+      subtitle={venue.address}
       onPress={() => navigation.navigate('VenueDetail', { venueId: venue.id })}
       style={styles.row}
     />

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
 
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useLocationPermission } from '../../hooks/useLocationPermission';
 import { useSettingsStore } from '../../stores/settings';
 
@@ -15,14 +15,8 @@ export function useOnboardingSteps() {
   const [isRequestingLocation, setIsRequestingLocation] = useState(false);
   const isDisclaimerAccepted = disclaimerAcceptedAt !== null;
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || step === STEP.purpose) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStep(step - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
+  const goBack = () => setStep(Math.max(step - 1, STEP.purpose));
+  useAndroidBackButton(step !== STEP.purpose, goBack);
 
   function goForward() {
     if (step === STEP.disclaimer && !isDisclaimerAccepted) setHasTriedToSkip(true);
@@ -44,7 +38,7 @@ export function useOnboardingSteps() {
     isRequestingLocation,
     toggleDisclaimer: () => setDisclaimerAccepted(!isDisclaimerAccepted),
     goForward,
-    goBack: () => setStep(Math.max(step - 1, STEP.purpose)),
+    goBack,
     allowLocation,
     enterPlace: () => setStep(STEP.place),
     completeOnboarding,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { IconLabel } from '../../components/venue/IconLabel';
@@ -34,7 +34,7 @@ export function SubmissionCard({ submission }) {
   const { key: submissionKey, type, payload, venueName, queuedVenueKey, refusal } = submission;
   const isReport = type === 'report';
 
-  function edit() {
+  function editSubmission() {
     if (isReport) {
       const target = queuedVenueKey ? { queuedVenueKey } : { venueId: payload.venueId };
       navigation.navigate('AddExperience', { ...target, venueName, submissionKey });
@@ -60,26 +60,25 @@ export function SubmissionCard({ submission }) {
         </View>
       </View>
       {refusal && <RefusalDetails submission={submission} />}
-      <View style={styles.actions}>
-        <Button
-          size="small"
-          variant="outline"
-          icon="pencil-outline"
-          label={t('queue.edit')}
-          aria-label={t('queue.editLabel', { name: venueName })}
-          onPress={edit}
-          style={styles.action}
-        />
-        <Button
-          size="small"
-          variant="outline"
-          icon="trash-can-outline"
-          label={t('queue.discard.action')}
-          aria-label={t('queue.discard.label', { name: venueName })}
-          onPress={() => setIsDiscarding(true)}
-          style={styles.action}
-        />
-      </View>
+      <ButtonRow
+        size="small"
+        actions={[
+          {
+            variant: 'outline',
+            icon: 'pencil-outline',
+            label: t('queue.edit'),
+            'aria-label': t('queue.editLabel', { name: venueName }),
+            onPress: editSubmission,
+          },
+          {
+            variant: 'outline',
+            icon: 'trash-can-outline',
+            label: t('queue.discard.action'),
+            'aria-label': t('queue.discard.label', { name: venueName }),
+            onPress: () => setIsDiscarding(true),
+          },
+        ]}
+      />
       {isDiscarding && (
         <DiscardDialog submission={submission} onClose={() => setIsDiscarding(false)} />
       )}
@@ -93,6 +92,4 @@ const createStyles = ({ spacing }) =>
     summary: { flexDirection: 'row', gap: spacing.ms },
     text: { flex: 1, alignItems: 'flex-start' },
     type: { marginBottom: spacing.sm },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    action: { flexGrow: 1 },
   });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/Screen';
@@ -31,7 +31,7 @@ function ListMap({ list }) {
   const styles = useStyles(createStyles);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   const userPosition = useLocationStore((state) => state.position);
-  const { venuesById, updatedAt } = useSavedVenues(list.venueIds);
+  const { venuesById, updatedAt, error } = useSavedVenues(list.venueIds);
   const [pressedId, setPressedId] = useState(null);
   const [overlayHeight, setOverlayHeight] = useState(0);
 
@@ -51,11 +51,13 @@ function ListMap({ list }) {
         insets={{ top: 0, bottom: overlayHeight }}
         onPinPress={setPressedId}
       />
-      <View
-        style={[styles.overlay, { paddingBottom }]}
+      <ScrollView
+        style={styles.overlay}
+        contentContainerStyle={[styles.overlayContent, { paddingBottom }]}
+        alwaysBounceVertical={false}
         onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
       >
-        <OfflineBanner updatedAt={updatedAt} />
+        <OfflineBanner updatedAt={updatedAt} hasRefreshFailed={Boolean(error)} />
         {selectedVenue && (
           <VenueCard
             venue={selectedVenue}
@@ -63,20 +65,14 @@ function ListMap({ list }) {
             style={styles.card}
           />
         )}
-      </View>
+      </ScrollView>
     </Screen>
   );
 }
 
 const createStyles = ({ shadows, spacing }) =>
   StyleSheet.create({
-    overlay: {
-      position: 'absolute',
-      start: spacing.gutter,
-      end: spacing.gutter,
-      bottom: 0,
-      gap: spacing.sm,
-      pointerEvents: 'box-none',
-    },
+    overlay: { position: 'absolute', start: 0, end: 0, bottom: 0, maxHeight: '60%' },
+    overlayContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
     card: shadows.floating,
   });

@@ -19,7 +19,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListLimit } from '../../hooks/useListLimit';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { requestListSync } from '../../offline/accountSync';
-import { FREE_CUSTOM_LIST_LIMIT } from '../../offline/listOperations';
+import { FREE_CUSTOM_LIST_LIMIT } from '../../stores/listOperations';
 import { useStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { showToast } from '../../utils/toast';

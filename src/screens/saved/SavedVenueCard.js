@@ -39,7 +39,7 @@ export function SavedVenueCard({ list, venueId, venue, change, style }) {
   const queuedCount = useQueuedReports(venue.id).filter(({ refusal }) => !refusal).length;
   const notes = listNotes(change, queuedCount, t);
 
-  async function remove() {
+  async function removeVenue() {
     const index = list.venueIds.indexOf(venueId);
     await removeVenueFromList(list.id, venueId);
     playSelectionHaptic();
@@ -68,7 +68,7 @@ export function SavedVenueCard({ list, venueId, venue, change, style }) {
         icon="playlist-remove"
         variant="plain"
         label={t('saved.list.removeLabel', { name: venue.name })}
-        onPress={() => remove().catch(showErrorToast)}
+        onPress={() => removeVenue().catch(showErrorToast)}
         style={styles.removeButton}
       />
     </View>

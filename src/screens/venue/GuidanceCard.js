@@ -29,6 +29,7 @@ export function GuidanceCard({ venue }) {
   const tone = useTheme().guidance[venue.guidance];
   const isLargeText = useIsLargeText();
   const [isExplanationOpen, setIsExplanationOpen] = useState(false);
+  const hasFooter = venue.contributorCount > 0 || Boolean(venue.explanation);
   const infoMeter = <InfoMeter showLevel venue={venue} />;
   return (
     <Card style={styles.card}>
@@ -55,22 +56,24 @@ export function GuidanceCard({ venue }) {
           label={t('venue.underReview', { count: venue.underReviewCount })}
         />
       )}
-      <View style={styles.footer}>
-        {venue.contributorCount > 0 && (
-          <AppText variant="caption" color="textMuted" style={styles.contributors}>
-            {getContributorSummary(venue, t)}
-          </AppText>
-        )}
-        {venue.explanation && (
-          <Button
-            variant="text"
-            size="small"
-            label={t('venue.why.title')}
-            onPress={() => setIsExplanationOpen(true)}
-            style={styles.explanationButton}
-          />
-        )}
-      </View>
+      {hasFooter && (
+        <View style={styles.footer}>
+          {venue.contributorCount > 0 && (
+            <AppText variant="caption" color="textMuted" style={styles.contributors}>
+              {getContributorSummary(venue, t)}
+            </AppText>
+          )}
+          {venue.explanation && (
+            <Button
+              variant="text"
+              size="small"
+              label={t('venue.why.title')}
+              onPress={() => setIsExplanationOpen(true)}
+              style={styles.explanationButton}
+            />
+          )}
+        </View>
+      )}
       {isExplanationOpen && (
         <LevelExplanationSheet venue={venue} onClose={() => setIsExplanationOpen(false)} />
       )}
@@ -80,7 +83,7 @@ export function GuidanceCard({ venue }) {
 
 const createStyles = ({ colors, radius, sizes, spacing }) =>
   StyleSheet.create({
-    card: { gap: spacing.ms, paddingBottom: 0 },
+    card: { gap: spacing.ms },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
     text: { flexShrink: 1 },
     cautions: {
@@ -95,6 +98,7 @@ const createStyles = ({ colors, radius, sizes, spacing }) =>
       flexWrap: 'wrap',
       justifyContent: 'space-between',
       minHeight: sizes.touchTarget,
+      marginBottom: -spacing.md,
       borderTopWidth: 1,
       borderTopColor: colors.divider,
     },

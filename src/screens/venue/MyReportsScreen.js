@@ -52,7 +52,15 @@ export function MyReportsScreen({ navigation }) {
           query={query}
           keyExtractor={(report) => report.id}
           renderItem={renderReport}
-          header={query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
+          header={
+            query.data && (
+              <OfflineBanner
+                updatedAt={query.dataUpdatedAt}
+                hasRefreshFailed={query.isRefetchError}
+                onRetry={query.refetch}
+              />
+            )
+          }
           emptyState={
             <EmptyState
               icon="comment-text-outline"

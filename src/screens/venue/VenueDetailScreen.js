@@ -84,7 +84,7 @@ export function VenueDetailScreen({ navigation, route }) {
   const renderVenue = () => (
     <>
       <VenueHeading venue={venue} />
-      <VenueNotices venueQuery={venueQuery} reportsQuery={reportsQuery} />
+      <VenueNotices venueQuery={venueQuery} reportsQuery={reportsQuery} onRetry={refreshVenue} />
       <GuidanceCard venue={venue} />
       {isListedOnOpenStreetMap(venue) && (
         <Banner

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { ChipRow } from '../../components/ChipRow';
 import { IconTile } from '../../components/IconTile';
 import { PageTitle } from '../../components/PageTitle';
 import { OpenStatus } from '../../components/venue/OpenStatus';
@@ -53,7 +54,7 @@ export function VenueHeading({ venue }) {
           />
         )}
       </View>
-      <View style={styles.links}>
+      <ChipRow>
         {links.map(({ label, icon, url }) => (
           <Chip
             key={icon}
@@ -62,7 +63,7 @@ export function VenueHeading({ venue }) {
             onPress={() => openExternalUrl(url)}
           />
         ))}
-      </View>
+      </ChipRow>
     </>
   );
 }
@@ -71,5 +72,4 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.ms },
     text: { flex: 1, gap: 2 },
-    links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   });

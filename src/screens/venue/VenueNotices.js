@@ -5,7 +5,7 @@ import { OfflineBanner } from '../../components/offline/OfflineBanner';
 import { QueuedReportNotice } from '../../components/offline/QueuedReportNotice';
 
 /** What qualifies the guidance below: a closure, an outdated copy, or a report that is not sent yet. */
-export function VenueNotices({ venueQuery, reportsQuery }) {
+export function VenueNotices({ venueQuery, reportsQuery, onRetry }) {
   const { t } = useTranslation();
   const venue = venueQuery.data;
   const updatedAt = Math.min(
@@ -23,7 +23,12 @@ export function VenueNotices({ venueQuery, reportsQuery }) {
           message={t('venue.closed.message')}
         />
       )}
-      <OfflineBanner hideQueue updatedAt={updatedAt} hasRefreshFailed={hasRefreshFailed} />
+      <OfflineBanner
+        hideQueue
+        updatedAt={updatedAt}
+        hasRefreshFailed={hasRefreshFailed}
+        onRetry={onRetry}
+      />
       <QueuedReportNotice venueId={venue.id} />
     </>
   );

@@ -36,7 +36,13 @@ export function VenueReportsScreen({ route }) {
         header={
           <>
             <PageTitle overline={venue?.name} title={t('venue.reports.all')} />
-            {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
+            {query.data && (
+              <OfflineBanner
+                updatedAt={query.dataUpdatedAt}
+                hasRefreshFailed={query.isRefetchError}
+                onRetry={query.refetch}
+              />
+            )}
           </>
         }
         emptyState={

@@ -29,5 +29,5 @@ export function WeekHours({ weekHours }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     day: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-    intervals: { flexGrow: 1, flexShrink: 1 },
+    intervals: { flexGrow: 1, maxWidth: '100%' },
   });

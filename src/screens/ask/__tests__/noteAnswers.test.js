@@ -146,6 +146,17 @@ test('the Ask tab does not offer passed-on answers for the next venue', async ()
   expect(await findSelectedAnswer(PREP_QUESTION)).toBeNull();
 });
 
+test('a new answer does not renew those that expired while the screen was open', async () => {
+  const venue = await startNotingAtVenue();
+  await answerQuestion(PREP_QUESTION, 'Yes');
+  const answeredAt = Date.now() - TWO_DAYS_MS;
+  await act(() => useAssistantStore.getState().updateDraft(venue.id, { answeredAt }));
+
+  await answerQuestion(PASTA_QUESTION, 'No');
+
+  expect(await findSelectedAnswer(PREP_QUESTION)).toBeNull();
+});
+
 test("a rewritten question does not inherit the previous question's answer", async () => {
   await renderApp({ server });
   await pressControl('tab', 'Ask');

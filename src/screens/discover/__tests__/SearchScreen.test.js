@@ -6,6 +6,7 @@ import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { searchPlaces } from '../../../api/geo';
+import { useFiltersStore } from '../../../stores/filters';
 
 jest.mock('../../../api/geo', () => ({
   searchPlaces: jest.fn(jest.requireActual('../../../api/geo').searchPlaces),
@@ -31,7 +32,6 @@ test('groups the results into venues and places', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Venues' })).toBeOnTheScreen();
   expect(await screen.findByRole('heading', { name: 'Places' })).toBeOnTheScreen();
-  expect(findAccessibilityProblems()).toEqual([]);
 });
 
 test('a cuisine typed in any case becomes a filter', async () => {
@@ -42,6 +42,16 @@ test('a cuisine typed in any case becomes a filter', async () => {
 
   await pressButton('Filters, 1 active');
   expect(await screen.findByRole('checkbox', { name: 'Pizza' })).toBeChecked();
+});
+
+test('a typed diet is added to the chosen ones', async () => {
+  await renderApp({ server });
+  await act(() => useFiltersStore.getState().updateFilters({ diet: ['gluten_free'] }));
+  await searchFor('vegan');
+
+  await pressButton('Vegan');
+
+  expect(await screen.findByRole('button', { name: 'Filters, 2 active' })).toBeOnTheScreen();
 });
 
 test('a place shows its region and country', async () => {
@@ -147,4 +157,14 @@ describe('recent searches', () => {
 
     expect(screen.queryByRole('button', { name: 'Rome' })).not.toBeOnTheScreen();
   });
+});
+
+test('gives every control a role and a label', async () => {
+  server.addVenue({ name: 'Romeo Pizza' });
+  await renderApp({ server });
+
+  await searchFor('rom');
+  await screen.findByRole('heading', { name: 'Venues' });
+
+  expect(findAccessibilityProblems()).toEqual([]);
 });

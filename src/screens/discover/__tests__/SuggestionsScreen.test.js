@@ -1,12 +1,16 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
+import { pressButton } from '../../../../test/support/interactions';
 import { setDeviceLocation } from '../../../../test/support/location';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 
 const server = setUpTestServer();
 
+afterEach(() => jest.restoreAllMocks());
+
+const ONE_HOUR_MS = 60 * 60 * 1000;
 const HOURS_WARNING = 'We don’t know its hours. Check before you go.';
 
 async function openSuggestions() {
@@ -33,7 +37,6 @@ test('a suggestion with unknown hours is labelled', async () => {
   await openSuggestions();
 
   expect(await screen.findByText(HOURS_WARNING)).toBeOnTheScreen();
-  expect(findAccessibilityProblems()).toEqual([]);
 });
 
 test('a suggestion shows its cautions', async () => {
@@ -44,6 +47,19 @@ test('a suggestion shows its cautions', async () => {
 
   await screen.findByText(HOURS_WARNING);
   expect(screen.getByText('Reported to have no cross-contact controls')).toBeOnTheScreen();
+});
+
+test('a failed refresh of an empty result shows the error', async () => {
+  await renderApp({ server });
+  await openSuggestions();
+  await screen.findByText(/We leave out places that are closed/);
+  await pressButton('Back');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + ONE_HOUR_MS);
+  server.failNext('GET /venues/suggestions', { status: 400, code: 'bad_request' });
+
+  await openSuggestions();
+
+  expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
 });
 
 test('the empty state says what is left out', async () => {
@@ -84,4 +100,14 @@ test('asks for a place when there is no origin', async () => {
   await openSuggestions();
 
   expect(await screen.findByRole('button', { name: 'Search for a place' })).toBeOnTheScreen();
+});
+
+test('gives every control a role and a label', async () => {
+  server.addVenue({ openState: 'unknown' });
+  await renderApp({ server });
+
+  await openSuggestions();
+  await screen.findByText(HOURS_WARNING);
+
+  expect(findAccessibilityProblems()).toEqual([]);
 });

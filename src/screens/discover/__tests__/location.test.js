@@ -87,3 +87,12 @@ test('a place entered by hand is still used after a restart', async () => {
 
   expect(await screen.findByText('Within 5 km of Rome')).toBeOnTheScreen();
 });
+
+test('a refused request for the location says so and offers Settings', async () => {
+  setDeviceLocation({ permission: 'denied', promptAnswer: 'denied' });
+  await renderApp({ server });
+
+  await userEvent.press(await screen.findByText('Location is off'));
+
+  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});

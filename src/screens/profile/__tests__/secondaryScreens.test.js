@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
+import { pressControl } from '../../../../test/support/interactions';
 import { renderWithProviders } from '../../../../test/support/renderWithProviders';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { AboutScreen } from '../AboutScreen';
@@ -12,8 +13,6 @@ import { GuidanceHelpScreen } from '../GuidanceHelpScreen';
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
 const server = setUpTestServer();
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 test.each([
   ['About', AboutScreen, 'support@example.org'],

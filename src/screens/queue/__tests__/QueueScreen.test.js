@@ -70,10 +70,15 @@ test('warns that discarding a venue discards its reports', async () => {
 test('sends a waiting report to the existing venue that the user picks', async () => {
   const venue = server.addVenue();
   await renderQueue(buildVenueWithReport(venue.name), /needs your attention/);
-  expect(findAccessibilityProblems()).toEqual([]);
 
   await pressButton('Use Forno Verde');
 
   await screen.findByText('Nothing waiting to send');
   expect(server.state.reports).toMatchObject([{ venueId: venue.id }]);
+});
+
+test('gives every control a role and a label', async () => {
+  await renderQueue(buildVenueWithReport(server.addVenue().name), /needs your attention/);
+
+  expect(findAccessibilityProblems()).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSubscription } from '../../../../test/server/fixtures';
 import { emitMapEvent, getMapState } from '../../../../test/support/FakeWebView';
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
-import { pressButton } from '../../../../test/support/interactions';
+import { pressButton, pullToRefresh } from '../../../../test/support/interactions';
 import { getListNames, openList, openVenue } from '../../../../test/support/lists';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
@@ -21,11 +21,6 @@ async function renderList(venueOverrides, user = server.addUser()) {
   await openList('Rome');
   if (venues.length > 0) await screen.findByText(venues[0].name);
   return { user, venues };
-}
-
-async function pullToRefresh() {
-  const scrollViews = screen.container.queryAll(({ props }) => props.refreshControl);
-  await act(() => scrollViews.at(-1).props.refreshControl.props.onRefresh());
 }
 
 test('shows each venue with its badge and cautions', async () => {
@@ -132,6 +127,16 @@ test('shows the venues on the map, with a card for the pressed pin', async () =>
   await emitMapEvent('pinPress', { ids: [venues[1].id] });
 
   expect(await screen.findByText('Two')).toBeOnTheScreen();
+});
+
+test('the map says so when its venues fail to refresh', async () => {
+  await renderList([{ name: 'One' }]);
+  await act(() => server.setReachable(false));
+  await pullToRefresh();
+
+  await pressButton('Show on map');
+
+  expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
 });
 
 test('the map has a camera before its card is measured', async () => {

@@ -34,14 +34,27 @@ async function renderOffer(billing, user = server.addUser()) {
   await pressButton('Supporter');
 }
 
-test('shows the store’s price and period, the legal links, and that venue data is free', async () => {
-  await renderOffer(buildBilling());
+describe('the offer', () => {
+  beforeEach(async () => {
+    await renderOffer(buildBilling());
+    await screen.findByRole('button', { name: 'Subscribe' });
+  });
 
-  expect(await screen.findByText('£2.49 a month')).toBeOnTheScreen();
-  expect(screen.getByRole('link', { name: 'Terms' })).toBeOnTheScreen();
-  expect(screen.getByRole('link', { name: 'Privacy' })).toBeOnTheScreen();
-  expect(screen.getByText('Venue information is always free')).toBeOnTheScreen();
-  expect(findAccessibilityProblems()).toEqual([]);
+  test('shows the store’s price and period', () => {
+    expect(screen.getByText('£2.49 a month')).toBeOnTheScreen();
+  });
+
+  test.each(['Terms', 'Privacy'])('links to %s', (name) => {
+    expect(screen.getByRole('link', { name })).toBeOnTheScreen();
+  });
+
+  test('says that venue data is free', () => {
+    expect(screen.getByText('Venue information is always free')).toBeOnTheScreen();
+  });
+
+  test('gives every control a role and a label', () => {
+    expect(findAccessibilityProblems()).toEqual([]);
+  });
 });
 
 test('shows the benefits with no buy button under the production Billing', async () => {

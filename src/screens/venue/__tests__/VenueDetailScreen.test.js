@@ -6,7 +6,7 @@ import { Share } from 'react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
 import { renderVenueDetail } from '../../../../test/support/contributions';
-import { pressButton } from '../../../../test/support/interactions';
+import { pressButton, pullToRefresh } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { useLocationStore } from '../../../stores/location';
@@ -34,8 +34,31 @@ test('says so when only the reports fail to refresh', async () => {
   await screen.findByText('No experiences yet');
   server.failNext('GET /venues/:id/reports', 'network');
 
-  const [scrollView] = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
-  await act(() => scrollView.props.refreshControl.props.onRefresh());
+  await pullToRefresh();
+
+  expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
+});
+
+test('the notice of a failed refresh loads the venue again', async () => {
+  const venue = await renderVenue();
+  server.failNext('GET /venues/:id', 'network');
+  await pullToRefresh();
+  server.updateVenue(venue.id, { guidance: 'higher_risk' });
+
+  await pressButton(/Couldn’t refresh/);
+
+  expect(await screen.findByRole('heading', { name: 'Higher Risk' })).toBeVisible();
+});
+
+test('all reports say so when they fail to refresh', async () => {
+  const venue = server.addVenue();
+  addReports(venue, 1);
+  await renderVenueDetail({ server, venue });
+  await pressButton('See all');
+  await screen.findByText('All experiences');
+  server.failNext('GET /venues/:id/reports', 'network');
+
+  await pullToRefresh();
 
   expect(await screen.findByText('Couldn’t refresh')).toBeOnTheScreen();
 });
