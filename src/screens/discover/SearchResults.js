@@ -41,7 +41,8 @@ export function SearchResults({ search, onFilterPress, onPlacePress, onVenuePres
       </>
     );
 
-  const showsPlacesFirst = isPlaceQuery && venues.length > MAX_VENUES_ABOVE_NAMED_PLACE;
+  const showsPlacesFirst =
+    isPlaceQuery && (!search.isVenueQuery || venues.length > MAX_VENUES_ABOVE_NAMED_PLACE);
   const placeGroup = places.length > 0 && (
     <PlaceList
       title={t('discover.search.places')}

@@ -54,7 +54,7 @@ export function SearchScreen({ navigation }) {
   }
 
   function handleSubmit() {
-    if (search.isSettled && search.isPlaceQuery && search.venues.length === 0) {
+    if (search.isSettled && search.isPlaceQuery && !search.isVenueQuery) {
       handlePlacePress(search.places[0]);
     }
   }

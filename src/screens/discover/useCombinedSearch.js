@@ -39,6 +39,8 @@ export function useCombinedSearch(text) {
     filterSuggestions: hasOrigin ? findFilterSuggestions(query, t, i18n.language) : [],
     hiddenVenues: hasHiddenVenues ? unfilteredSearch.venues : [],
     isPlaceQuery: places.length > 0 && isExactPlaceMatch(places[0], query),
+    /** False if the venues are only the server's guesses at a typo. */
+    isVenueQuery: venues.some(({ name }) => name.toLowerCase().includes(query.toLowerCase())),
     isSettled:
       query === text.trim() &&
       searches.every(({ isPending, isPlaceholderData }) => !isPending && !isPlaceholderData),

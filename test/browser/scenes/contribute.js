@@ -194,5 +194,11 @@ module.exports = [
   },
   { name: 'correction-closed', show: (openApp) => openCorrection(openApp, 'closed') },
   { name: 'correction-duplicate', show: (openApp) => openCorrection(openApp, 'duplicate') },
-  { name: 'correction-details', show: (openApp) => openCorrection(openApp, 'wrong_details') },
+  {
+    name: 'correction-details',
+    async show(openApp) {
+      const { page } = await openCorrection(openApp, 'wrong_details');
+      await waitForMap(page);
+    },
+  },
 ];

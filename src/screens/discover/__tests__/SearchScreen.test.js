@@ -6,11 +6,17 @@ import { pressButton } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { setUpTestServer } from '../../../../test/support/testServer';
 import { searchPlaces } from '../../../api/geo';
+import { searchVenues } from '../../../api/search';
 import { useFiltersStore } from '../../../stores/filters';
 
 jest.mock('../../../api/geo', () => ({
   searchPlaces: jest.fn(jest.requireActual('../../../api/geo').searchPlaces),
 }));
+
+jest.mock('../../../api/search', () => {
+  const actual = jest.requireActual('../../../api/search');
+  return { ...actual, searchVenues: jest.fn(actual.searchVenues) };
+});
 
 const server = setUpTestServer();
 
@@ -52,6 +58,20 @@ test('a typed diet is added to the chosen ones', async () => {
   await pressButton('Vegan');
 
   expect(await screen.findByRole('button', { name: 'Filters, 2 active' })).toBeOnTheScreen();
+});
+
+test('a town named in full comes before a venue that matches only as a typo', async () => {
+  const venue = { ...server.addVenue({ name: 'Tea Room' }), distanceMeters: 100 };
+  await renderApp({ server });
+  await screen.findByText('Tea Room');
+  searchVenues.mockResolvedValueOnce({ items: [venue], nextCursor: null });
+  await pressButton(SEARCH_LABEL);
+
+  await userEvent.paste(getSearchField(), 'Rome');
+
+  await screen.findByRole('heading', { name: 'Venues' });
+  await screen.findByRole('heading', { name: 'Places' });
+  expect(screen.getAllByRole('heading')[0]).toHaveTextContent('Places');
 });
 
 test('a place shows its region and country', async () => {
