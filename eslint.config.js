@@ -16,7 +16,8 @@ module.exports = defineConfig([
           zones: [
             { target: './src/api', from: ['./src/hooks', './src/stores', './src/screens'] },
             { target: ['./src/hooks', './src/stores', './src/offline'], from: './src/screens' },
-            { target: './src/stores', from: ['./src/hooks', './src/offline'] },
+            { target: ['./src/api', './src/stores'], from: './src/offline' },
+            { target: ['./src/offline', './src/stores'], from: './src/hooks' },
             { target: './src/components', from: './src/screens' },
           ],
         },
