@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
 import { ListRow } from '../../components/ListRow';
@@ -21,9 +22,9 @@ const MAX_VENUES_ABOVE_NAMED_PLACE = 2;
 export function SearchResults({ search, onFilterPress, onPlacePress, onVenuePress }) {
   const { t } = useTranslation();
   const [showsHiddenVenues, setShowsHiddenVenues] = useState(false);
-  const { venues, hiddenVenues, places, filterSuggestions, isPlaceQuery, isSettled, error, retry } =
-    search;
-  const hasVenues = venues.length + hiddenVenues.length > 0;
+  const { venues, hiddenVenues, cachedVenues, places, filterSuggestions } = search;
+  const { isPlaceQuery, isSettled, error, retry } = search;
+  const hasVenues = venues.length + hiddenVenues.length + cachedVenues.length > 0;
 
   if (!hasVenues && places.length + filterSuggestions.length === 0) {
     if (!isSettled) return <SkeletonList />;
@@ -76,6 +77,12 @@ export function SearchResults({ search, onFilterPress, onPlacePress, onVenuePres
       )}
       {showsPlacesFirst && placeGroup}
       {renderVenueGroup(t('discover.search.venues'), venues)}
+      {renderVenueGroup(t('discover.search.cachedVenues'), cachedVenues)}
+      {cachedVenues.length > 0 && (
+        <AppText variant="caption" color="textMuted">
+          {t('discover.search.cachedVenuesNote')}
+        </AppText>
+      )}
       {showsHiddenVenues && renderVenueGroup(t('discover.search.outsideFilters'), hiddenVenues)}
       {!showsHiddenVenues && hiddenVenues.length > 0 && (
         <Banner

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useCachedVenueSearch } from '../../hooks/useCachedVenueSearch';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
@@ -20,6 +21,7 @@ export function useCombinedSearch(text) {
   const placeSearch = usePlaceSearch(query);
   const venueSearch = useVenueSearch({ q: query, filters, enabled: hasQuery });
   const venues = hasQuery ? venueSearch.venues : [];
+  const cachedVenues = useCachedVenueSearch(query);
   const places = hasQuery ? placeSearch.places : [];
 
   // Shows that a venue exists when only the filters hide it, so that nobody adds it again.
@@ -37,6 +39,7 @@ export function useCombinedSearch(text) {
     venues,
     places,
     filterSuggestions: hasOrigin ? findFilterSuggestions(query, t, i18n.language) : [],
+    cachedVenues: hasQuery && venueSearch.isError && venues.length === 0 ? cachedVenues : [],
     hiddenVenues: hasHiddenVenues ? unfilteredSearch.venues : [],
     isPlaceQuery: places.length > 0 && isExactPlaceMatch(places[0], query),
     /** False if the venues are only the server's guesses at a typo. */

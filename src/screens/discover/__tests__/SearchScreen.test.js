@@ -155,6 +155,18 @@ test('a failed search is an error, not an empty result', async () => {
   expect(screen.queryByText(/Nothing found/)).not.toBeOnTheScreen();
 });
 
+test('a failed search offers the matching venues that the phone has stored', async () => {
+  server.addVenue({ name: 'Forno Verde' });
+  await renderApp({ server });
+  await screen.findByText('Forno Verde');
+  server.setReachable(false);
+
+  await searchFor('forno');
+
+  expect(await screen.findByRole('heading', { name: 'Stored on this phone' })).toBeOnTheScreen();
+  expect(screen.getByText('Forno Verde')).toBeOnTheScreen();
+});
+
 describe('recent searches', () => {
   test('survive a restart', async () => {
     const { restartApp } = await renderApp({ server });
