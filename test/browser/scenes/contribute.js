@@ -1,4 +1,10 @@
-const { createAccount, createReport, createVenue, findDemoVenue } = require('../support/api');
+const {
+  createAccount,
+  createEmptyPosition,
+  createReport,
+  createVenue,
+  findDemoVenue,
+} = require('../support/api');
 const { failRequests, stallRequests } = require('../support/app');
 const {
   clickButton,
@@ -9,6 +15,7 @@ const {
 const { waitForMap } = require('../support/map');
 
 const NEARBY_POINTS_PATH = /nearby-points/;
+const SEARCH_PATH = /^\/venues$/;
 
 const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
 
@@ -198,6 +205,36 @@ module.exports = [
     name: 'correction-details',
     async show(openApp) {
       const { page } = await openCorrection(openApp, 'wrong_details');
+      await waitForMap(page);
+    },
+  },
+  {
+    name: 'choose-venue-loading',
+    show: (openApp) =>
+      openAddMenuItem(openApp, 'experience', {
+        beforeLoad: (page) => stallRequests(page, SEARCH_PATH),
+      }),
+  },
+  {
+    name: 'choose-venue-error',
+    show: (openApp) =>
+      openAddMenuItem(openApp, 'experience', {
+        beforeLoad: (page) => failRequests(page, SEARCH_PATH),
+      }),
+  },
+  {
+    name: 'choose-venue-empty',
+    show: (openApp) => openAddMenuItem(openApp, 'experience', { position: createEmptyPosition() }),
+  },
+  {
+    name: 'map-points-empty',
+    show: (openApp) => openAddMenuItem(openApp, 'venue', { position: createEmptyPosition() }),
+  },
+  {
+    name: 'venue-form-pin-no-streets',
+    async show(openApp) {
+      const { page, t } = await openManualForm(openApp, { position: createEmptyPosition() });
+      await clickButton(page, t('contribute.pin.place'));
       await waitForMap(page);
     },
   },

@@ -195,4 +195,36 @@ module.exports = [
       await page.getByRole('button', { name: t('discover.map.retryPins') }).waitFor();
     },
   },
+  {
+    name: 'suggestions-loading',
+    show: (openApp) =>
+      openSuggestions(openApp, { beforeLoad: (page) => stallRequests(page, /suggestions/) }),
+  },
+  {
+    name: 'suggestions-offline',
+    async show(openApp) {
+      const { page } = await openSuggestions(openApp);
+      await page.getByRole('progressbar').waitFor({ state: 'detached' });
+      await setOffline(page, true);
+    },
+  },
+  { name: 'suggestions-no-place', show: (openApp) => openSuggestions(openApp, { position: null }) },
+  {
+    name: 'search-loading',
+    async show(openApp) {
+      const { page } = await searchFor(openApp, '');
+      await stallRequests(page, /venues|geo/);
+      await page.getByRole('textbox').fill('forno');
+    },
+  },
+  {
+    name: 'search-offline',
+    async show(openApp) {
+      const { page } = await searchFor(openApp, '');
+      await page.getByText('Forno Verde').waitFor({ state: 'attached' });
+      await setOffline(page, true);
+      await page.getByRole('textbox').fill('forno');
+      await page.getByRole('button', { name: /Forno Verde/ }).waitFor();
+    },
+  },
 ];

@@ -1,5 +1,5 @@
 const { callApi, createAccount, createReport, createVenue } = require('../support/api');
-const { failRequests } = require('../support/app');
+const { answerRequests, failRequests, stallRequests } = require('../support/app');
 const {
   clickRadio,
   createCorrection,
@@ -97,5 +97,23 @@ module.exports = [
     name: 'error',
     show: (openApp) =>
       openQueue(openApp, 'flagged', { beforeLoad: (page) => failRequests(page, /^\/moderation/) }),
+  },
+  {
+    name: 'loading',
+    async show(openApp) {
+      const app = await openApp({
+        account: await createAccount({ isModerator: true }),
+        beforeLoad: (page) => stallRequests(page, /^\/moderation/),
+      });
+      await openFromProfile(app, app.t('moderation.title'));
+    },
+  },
+  {
+    name: 'empty',
+    show: (openApp) =>
+      openQueue(openApp, 'flagged', {
+        beforeLoad: (page) =>
+          answerRequests(page, /^\/moderation/, { items: [], nextCursor: null }),
+      }),
   },
 ];

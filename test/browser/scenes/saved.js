@@ -206,4 +206,13 @@ module.exports = [
       await page.getByRole('checkbox', { name: TRIP_NAME }).waitFor();
     },
   },
+  {
+    name: 'list-map-offline',
+    async show(openApp) {
+      const { page, t } = await openList(openApp, TRIP_NAME);
+      await pressButton(page, t('saved.list.showOnMap'));
+      await waitForMap(page);
+      await setOffline(page, true);
+    },
+  },
 ];

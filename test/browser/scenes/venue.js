@@ -7,12 +7,12 @@ const {
   createVenue,
   findDemoVenue,
 } = require('../support/api');
-const { failRequests, setOffline, stallRequests } = require('../support/app');
+const { answerRequests, failRequests, setOffline, stallRequests } = require('../support/app');
 const { closeVenue, flagReportThreeTimes, openFromProfile } = require('../support/contributions');
-const { API_PORT } = require('../support/environment');
 
 const LONG_NAME = 'Grandmother Aurora’s Buckwheat Blini and Cloudberry Tea Room';
 const VENUE_PATH = /^\/venues\/[0-9a-f-]{36}/;
+const REPORTS_PATH = /\/reports$/;
 
 async function openVenue(openApp, venue, options) {
   const { page, t } = await openApp({ path: `/venues/${venue.id}`, ...options });
@@ -48,8 +48,8 @@ async function openReportOptions(openApp) {
   return { page, t };
 }
 
-async function openMyReports(openApp, account) {
-  const app = await openApp({ account });
+async function openMyReports(openApp, account, options) {
+  const app = await openApp({ account, ...options });
   await openFromProfile(app, app.t('venue.mine.title'));
   return app;
 }
@@ -72,6 +72,12 @@ async function openFilledMyReports(openApp) {
   return { page, t };
 }
 
+async function openAllReports(openApp, options) {
+  const { page, t } = await openDemoVenue(openApp, 'Kaneli Corner', options);
+  await page.getByRole('button', { name: t('venue.reports.seeAll') }).click();
+  return { page, t };
+}
+
 module.exports = [
   { ...buildDemoScene('detail', 'Forno Verde'), isMain: true },
   buildDemoScene('detail-dedicated-with-reaction', 'Sorghum Social'),
@@ -87,20 +93,30 @@ module.exports = [
   ),
   { ...buildDemoScene('why-this-level', 'Lantern Noodle Bar', openExplanation), isMain: true },
   buildDemoScene('why-dedicated', 'Sorghum Social', openExplanation),
-  buildDemoScene('all-reports', 'Kaneli Corner', ({ page, t }) =>
-    page.getByRole('button', { name: t('venue.reports.seeAll') }).click(),
-  ),
+  { name: 'all-reports', show: openAllReports },
+  {
+    name: 'all-reports-offline',
+    async show(openApp) {
+      await setOffline((await openAllReports(openApp)).page, true);
+    },
+  },
+  {
+    name: 'detail-reports-error',
+    async show(openApp) {
+      const { page, t } = await openDemoVenue(openApp, 'Paper Crane Sushi', {
+        beforeLoad: (newPage) => failRequests(newPage, REPORTS_PATH),
+      });
+      await scrollToHeading(page, t('venue.reports.recent'));
+    },
+  },
   buildDemoScene('detail-offline', 'Forno Verde', ({ page }) => setOffline(page, true)),
   {
     name: 'detail-listed-on-openstreetmap',
     async show(openApp) {
       const venue = await callApi('GET', `/venues/${(await findDemoVenue('Quiet Kettle')).id}`);
       const json = { ...venue, createdBy: 'openstreetmap' };
-      const headers = { 'Access-Control-Allow-Origin': '*' };
-      const isDetailRequest = (url) => url.port === API_PORT && url.pathname.endsWith(venue.id);
       await openVenue(openApp, venue, {
-        beforeLoad: (page) =>
-          page.route(isDetailRequest, (route) => route.fulfill({ json, headers })),
+        beforeLoad: (page) => answerRequests(page, new RegExp(`${venue.id}$`), json),
       });
     },
   },
@@ -173,6 +189,28 @@ module.exports = [
     async show(openApp) {
       const { page, t } = await openMyReports(openApp, await createAccount());
       await page.getByText(t('venue.mine.emptyTitle')).waitFor();
+    },
+  },
+  {
+    name: 'my-reports-loading',
+    show: async (openApp) =>
+      openMyReports(openApp, await createAccount(), {
+        beforeLoad: (page) => stallRequests(page, REPORTS_PATH),
+      }),
+  },
+  {
+    name: 'my-reports-error',
+    async show(openApp) {
+      const { page, t } = await openMyReports(openApp, await createAccount(), {
+        beforeLoad: (newPage) => failRequests(newPage, REPORTS_PATH),
+      });
+      await page.getByRole('button', { name: t('common.retry') }).waitFor();
+    },
+  },
+  {
+    name: 'my-reports-offline',
+    async show(openApp) {
+      await setOffline((await openFilledMyReports(openApp)).page, true);
     },
   },
 ];

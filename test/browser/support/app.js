@@ -90,19 +90,21 @@ function stallRequests(page, pathPattern) {
   return page.route(createApiMatcher(pathPattern), () => {});
 }
 
+/** Answers API requests whose path matches `pathPattern` with `json`. */
+function answerRequests(page, pathPattern, json, status = 200) {
+  return page.route(createApiMatcher(pathPattern), (route) =>
+    route.fulfill({ status, headers: { 'Access-Control-Allow-Origin': '*' }, json }),
+  );
+}
+
 /** Answers API requests whose path matches `pathPattern` with a 500. */
 function failRequests(page, pathPattern) {
-  return page.route(createApiMatcher(pathPattern), (route) =>
-    route.fulfill({
-      status: 500,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code: 'internal_error', message: 'Something went wrong on our side.' },
-    }),
-  );
+  const error = { code: 'internal_error', message: 'Something went wrong on our side.' };
+  return answerRequests(page, pathPattern, error, 500);
 }
 
 function createApiMatcher(pathPattern) {
   return (url) => url.origin === API_URL && pathPattern.test(url.pathname);
 }
 
-module.exports = { failRequests, openApp, setOffline, stallRequests };
+module.exports = { answerRequests, failRequests, openApp, setOffline, stallRequests };
