@@ -3,6 +3,7 @@ const { test } = require('node:test');
 
 const { createAccount, createEmptyPosition, createVenue } = require('./support/api');
 const { setOffline } = require('./support/app');
+const { waitForMap } = require('./support/map');
 const { setUpBrowser } = require('./support/setUpBrowser');
 
 const openApp = setUpBrowser();
@@ -27,6 +28,19 @@ test('acceptance check 10: with location denied, a postal code recentres the map
 
   await page.getByText('Within 5 km of 00100 Helsinki').waitFor();
   assert.ok((await helsinkiStreetTile).ok());
+});
+
+test('choosing a town without venues leaves "Add a venue" above the tab bar', async () => {
+  const { page } = await openApp();
+  await pressButton(page, 'Search venue, town or postcode');
+  await page.getByRole('textbox').fill('Tampere');
+
+  await pressButton(page, 'Tampere');
+
+  await waitForMap(page);
+  const button = await page.getByRole('button', { name: 'Add a venue' }).boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+  assert.ok(button.y + button.height <= tabBar.y, `button.y is ${button.y}`);
 });
 
 test('a misspelt name finds the venue', async () => {

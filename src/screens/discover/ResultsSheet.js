@@ -52,13 +52,16 @@ export function ResultsSheet({
     [onListViewChange],
   );
 
-  // A newly chosen place shows the map. The sheet finds its positions only once it is laid out.
+  // A newly chosen place shows the map. The sheet finds its positions one frame after its layout.
   const chosenPlace = origin?.source === 'place' ? origin : null;
   const shownPlaceRef = useRef(chosenPlace);
   useEffect(() => {
-    if (!layout.isLaidOut || chosenPlace === shownPlaceRef.current) return;
-    shownPlaceRef.current = chosenPlace;
-    if (chosenPlace) sheetRef.current?.snapToIndex(MAP_VIEW_INDEX);
+    if (!layout.isLaidOut || chosenPlace === shownPlaceRef.current) return undefined;
+    const frameId = requestAnimationFrame(() => {
+      shownPlaceRef.current = chosenPlace;
+      if (chosenPlace) sheetRef.current?.snapToIndex(MAP_VIEW_INDEX);
+    });
+    return () => cancelAnimationFrame(frameId);
   }, [chosenPlace, layout.isLaidOut]);
 
   useAndroidBackButton(isListView, () => switchView(false));
