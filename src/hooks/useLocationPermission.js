@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 import { useLocationStore } from '../stores/location';
+import { showLinkFailure } from '../utils/links';
 
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_LAST_POSITION_AGE_MS = 5 * 60 * 1000;
@@ -66,10 +67,14 @@ async function requestLocation() {
 
 /** Opens the system's control for whatever prevents a fix. */
 async function openSettings() {
-  if (Platform.OS === 'android' && useLocationStore.getState().status === 'services_off') {
-    await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
-  } else {
-    await Linking.openSettings();
+  try {
+    if (Platform.OS === 'android' && useLocationStore.getState().status === 'services_off') {
+      await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+    } else {
+      await Linking.openSettings();
+    }
+  } catch {
+    showLinkFailure();
   }
 }
 

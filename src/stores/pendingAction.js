@@ -7,6 +7,10 @@ export function setPendingAction(action) {
   pendingAction = action;
 }
 
+export function hasPendingAction() {
+  return pendingAction !== null;
+}
+
 /** Runs the pending action if the user has signed in, and otherwise discards it. */
 export function settlePendingAction() {
   const action = pendingAction;

@@ -73,6 +73,21 @@ test('acceptance check 8: a saved list opens in airplane mode, and a queued repo
   assert.equal((await callApi('GET', `/venues/${venue.id}`)).reportCount, 1);
 });
 
+test('Keep offline is on after subscribing from its switch', async () => {
+  const account = await createAccount();
+  await storeLists(account, { favourites: [await createVenue(account)] });
+  const app = await openApp({ account, position: null });
+  const { page } = app;
+  await openSavedTab(app);
+
+  await page.getByRole('switch', { name: 'Keep offline' }).click();
+  await page.getByRole('button', { name: 'Subscribe' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByText('Saved venues and their reports are on this phone').waitFor();
+  assert.ok(await page.getByRole('switch', { name: 'Keep offline' }).isChecked());
+});
+
 test('acceptance check 11: a list dragged to the top stays there after a restart', async () => {
   const account = await createAccount();
   const lists = await storeLists(account, { lists: [{ name: 'Rome' }, { name: 'Oslo' }] });

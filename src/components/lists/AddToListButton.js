@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLists } from '../../hooks/lists';
 import { useListLimit } from '../../hooks/useListLimit';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { showToast } from '../../utils/toast';
 import { IconButton } from '../IconButton';
 
 import { AddToListSheet } from './AddToListSheet';
@@ -18,6 +19,11 @@ export function AddToListButton({ venue }) {
   const isListed = useLists().some(
     ({ kind, venueIds }) => kind === 'custom' && venueIds.includes(venue.id),
   );
+
+  function confirmNewList(name) {
+    setModal(null);
+    showToast({ message: t('saved.addedToList', { name }) });
+  }
 
   return (
     <>
@@ -34,7 +40,9 @@ export function AddToListButton({ venue }) {
           onClose={() => setModal(null)}
         />
       )}
-      {modal === 'dialog' && <ListDialog venueId={venue.id} onClose={() => setModal('sheet')} />}
+      {modal === 'dialog' && (
+        <ListDialog venueId={venue.id} onClose={() => setModal('sheet')} onSaved={confirmNewList} />
+      )}
     </>
   );
 }

@@ -13,9 +13,10 @@ import { ListIconPicker } from './ListIconPicker';
 /**
  * Edits `list`, or creates a list, with `venueId` in it if given. It hides, and keeps its values,
  * while the Supporter offer covers its screen.
- * @param {{list?: object, venueId?: string, onClose: () => void}} props
+ * @param {{list?: object, venueId?: string, onClose: () => void, onSaved?: (name: string) => void}} props
+ *   `onSaved` defaults to `onClose`.
  */
-export function ListDialog({ list, venueId, onClose }) {
+export function ListDialog({ list, venueId, onClose, onSaved = onClose }) {
   const { t } = useTranslation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { name: list?.name ?? '', icon: list?.icon ?? null },
@@ -30,7 +31,7 @@ export function ListDialog({ list, venueId, onClose }) {
     try {
       await (list ? editList(list.id, changes) : createList({ name, icon, venueId }));
       playSuccessHaptic();
-      onClose();
+      onSaved(name);
     } catch (error) {
       setError('name', { message: getErrorMessage(error, t) });
     }

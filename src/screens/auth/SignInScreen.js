@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
-import { settlePendingAction } from '../../stores/pendingAction';
+import { hasPendingAction, settlePendingAction } from '../../stores/pendingAction';
 import { useStyles } from '../../theme';
 import { shouldOfferDisplayName } from '../../utils/accountRules';
 import { playSuccessHaptic } from '../../utils/haptics';
@@ -40,7 +40,8 @@ export function SignInScreen({ navigation, route }) {
 
   function handleSignedIn(user) {
     playSuccessHaptic();
-    if (shouldOfferDisplayName(user)) setStep('name');
+    // A diner who was in the middle of something returns to it, and can add a name in Profile.
+    if (shouldOfferDisplayName(user) && !hasPendingAction()) setStep('name');
     else navigation.goBack();
   }
 

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findAccessibilityProblems } from '../../../../test/support/accessibility';
@@ -36,14 +37,12 @@ async function openSignIn() {
   return { action, services };
 }
 
-async function openNameStep() {
-  const user = server.addUser({ authId: EMAIL, createdAt: new Date().toISOString() });
-  const { action } = await openSignIn();
-  await requestCodeThroughForm(EMAIL);
-  await enterCode(server.getCode(EMAIL));
-  await screen.findByLabelText('Display name');
-  return { action, user };
+function SignInButton() {
+  const navigation = useNavigation();
+  return <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />;
 }
+
+const addNewUser = () => server.addUser({ authId: EMAIL, createdAt: new Date().toISOString() });
 
 test('signing in returns to the screen and resumes the action', async () => {
   const { action } = await openSignIn();
@@ -136,21 +135,27 @@ test('a new code can be requested after 30 seconds', async () => {
 });
 
 test('a first sign-in offers a display name', async () => {
-  const { action, user } = await openNameStep();
+  const user = addNewUser();
+  await renderWithProviders(<SignInButton />, { server, routes });
+  await pressButton('Sign in');
+  await requestCodeThroughForm(EMAIL);
+  await enterCode(server.getCode(EMAIL));
 
-  await fireEvent.changeText(screen.getByLabelText('Display name'), ' Ana ');
+  await fireEvent.changeText(await screen.findByLabelText('Display name'), ' Ana ');
   await pressButton('Save and continue');
 
-  await waitFor(() => expect(action).toHaveBeenCalledTimes(1));
+  await screen.findByRole('button', { name: 'Sign in' });
   expect(user.displayName).toBe('Ana');
 });
 
-test('closing the display name step still resumes the action', async () => {
-  const { action } = await openNameStep();
+test('a first sign-in that an action started resumes it without asking for a name', async () => {
+  addNewUser();
+  const { action } = await openSignIn();
+  await requestCodeThroughForm(EMAIL);
 
-  await pressButton('Close');
+  await enterCode(server.getCode(EMAIL));
 
-  expect(action).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(action).toHaveBeenCalledTimes(1));
 });
 
 test('every control of the code step has a role and a label', async () => {

@@ -96,3 +96,13 @@ test('a refused request for the location says so and offers Settings', async () 
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
+
+test('says so when Settings cannot be opened', async () => {
+  Linking.openSettings.mockRejectedValueOnce(new Error('No activity handles the intent'));
+  setDeviceLocation({ permission: 'blocked' });
+  await renderApp({ server });
+
+  await userEvent.press(await screen.findByText('Location is off'));
+
+  expect(await screen.findByText('No app on this phone can open that link.')).toBeOnTheScreen();
+});
