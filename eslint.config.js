@@ -10,6 +10,12 @@ module.exports = defineConfig([
   {
     rules: {
       'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+    },
+  },
+  {
+    files: ['index.js', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
       'import/no-restricted-paths': [
         'error',
         {
@@ -22,12 +28,6 @@ module.exports = defineConfig([
           ],
         },
       ],
-    },
-  },
-  {
-    files: ['index.js', 'src/**'],
-    ignores: TEST_FILES,
-    rules: {
       'no-restricted-imports': [
         'error',
         {
