@@ -3,7 +3,7 @@ const assert = require('node:assert/strict');
 const { once } = require('node:events');
 const { createServer } = require('node:http');
 const path = require('node:path');
-const { after, afterEach, before, test } = require('node:test');
+const { after, afterEach, beforeEach, test } = require('node:test');
 const { pathToFileURL } = require('node:url');
 
 const { ROOT_DIRECTORY } = require('../../scripts/processes');
@@ -38,11 +38,11 @@ const INITIAL_STATE = {
 };
 
 let browser;
-before(async () => {
-  browser = await launchChromium();
+beforeEach(async () => {
+  browser ??= await launchChromium();
 });
 afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
-after(() => browser.close());
+after(() => browser?.close());
 
 function buildPin(fields) {
   return { id: 'a', name: 'Forno', guidance: 'unknown', ...DEMO_POSITION, ...fields };

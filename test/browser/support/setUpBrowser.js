@@ -1,5 +1,5 @@
 const assert = require('node:assert/strict');
-const { after, afterEach, before } = require('node:test');
+const { after, afterEach, beforeEach } = require('node:test');
 
 const { openApp } = require('./app');
 const { launchChromium } = require('./chromium');
@@ -12,15 +12,16 @@ function setUpBrowser() {
   let browser;
   const openedApps = [];
 
-  before(async () => {
-    browser = await launchChromium();
+  // Not `before`, whose launch would outlive a file in which a name pattern matches no test.
+  beforeEach(async () => {
+    browser ??= await launchChromium();
   });
   afterEach(async () => {
     const problems = openedApps.splice(0).flatMap((app) => app.problems);
     await Promise.all(browser.contexts().map((context) => context.close()));
     assert.deepEqual(problems, []);
   });
-  after(() => browser.close());
+  after(() => browser?.close());
 
   return async (options) => {
     const app = await openApp(browser, options);
