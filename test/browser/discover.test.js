@@ -97,7 +97,10 @@ test('the last results open offline from a position that has moved', async () =>
 
 test('dragging the sheet to the top opens the list view', async () => {
   const { page } = await openApp();
-  const title = await page.getByText(/^\d+\+? nearby$/).boundingBox();
+  const titleText = page.getByText(/^\d+\+? nearby$/);
+  // `hover` waits until the sheet has stopped moving.
+  await titleText.hover();
+  const title = await titleText.boundingBox();
 
   await page.mouse.move(title.x, title.y - 10);
   await page.mouse.down();
