@@ -10,6 +10,13 @@ const FREE_LIST_NAMES = ['Rome', 'Oslo', 'Lyon', 'Cork', 'Porto'];
 
 const openApp = setUpBrowser();
 
+async function openSavedTabAtListLimit(account) {
+  const app = await openApp({ account });
+  await openSavedTab(app);
+  await app.page.getByText('5 of 5 lists').waitFor();
+  return app.page;
+}
+
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 function waitForListWrite(page) {
@@ -27,10 +34,7 @@ test('acceptance check 6: a sixth list shows the Supporter offer, and venue deta
   const answers = { dedicatedFryer: 'yes', separatePrep: 'yes', crossContactControls: 'yes' };
   await createReport(await createAccount(), venue, { ...answers, comment: 'They changed gloves.' });
   await storeLists(account, { lists: FREE_LIST_NAMES.map((name) => ({ name, venues: [venue] })) });
-  const app = await openApp({ account });
-  const { page } = app;
-  await openSavedTab(app);
-  await page.getByText('5 of 5 lists').waitFor();
+  const page = await openSavedTabAtListLimit(account);
 
   await page.getByRole('button', { name: 'New list' }).click();
   await page.getByRole('heading', { name: 'Room for every list' }).waitFor();
@@ -135,10 +139,7 @@ test('a list created offline joins one created on another device', async () => {
 test('subscribing at the offer allows a sixth list', async () => {
   const account = await createAccount();
   await storeLists(account, { lists: FREE_LIST_NAMES.map((name) => ({ name })) });
-  const app = await openApp({ account });
-  const { page } = app;
-  await openSavedTab(app);
-  await page.getByText('5 of 5 lists').waitFor();
+  const page = await openSavedTabAtListLimit(account);
 
   await page.getByRole('button', { name: 'New list' }).click();
   await page.getByRole('button', { name: 'Subscribe' }).click();

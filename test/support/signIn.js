@@ -10,11 +10,9 @@ export async function enterCode(code) {
   await fireEvent.changeText(screen.getByLabelText('Six-digit code'), code);
 }
 
-/** Completes the open sign-in screen, and skips the display name if the screen offers it. */
+/** Completes the open sign-in screen. */
 export async function signInThroughForm(server, email) {
   await requestCodeThroughForm(email);
   await enterCode(server.getCode(email));
   await waitFor(() => expect(screen.queryByLabelText('Six-digit code')).toBeNull());
-  const skipButton = screen.queryByRole('button', { name: 'Skip for now' });
-  if (skipButton) await userEvent.press(skipButton);
 }
